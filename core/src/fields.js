@@ -1,0 +1,47 @@
+// The editable fields of a task or a template: their defaults, comparison and conflicts.
+import { Refusal } from './refusal.js';
+
+export const TEMPLATE_DEFAULTS = {
+  notes: '',
+  categoryId: null,
+  locationId: null,
+  priority: 'normal',
+  assigneeIds: [],
+  steps: [],
+};
+
+/** Drops the people and labels that are no longer in the team, and repeats among assignees. */
+export function fitToTeam(fields, team) {
+  const fitted = { ...fields };
+  if (fields.notes === null) fitted.notes = '';
+  if (fields.categoryId && !team.categoryIds.has(fields.categoryId)) fitted.categoryId = null;
+  if (fields.locationId && !team.locationIds.has(fields.locationId)) fitted.locationId = null;
+  if (fields.assigneeIds) {
+    fitted.assigneeIds = [...new Set(fields.assigneeIds)].filter((id) => team.memberIds.has(id));
+  }
+  return fitted;
+}
+
+function comparable(key, value) {
+  if (key === 'steps') return JSON.stringify(value?.map((step) => [step.id, step.text]));
+  if (key === 'assigneeIds' || key === 'weekdays') return [...new Set(value)].sort().join();
+  return value ?? '';
+}
+
+const isSame = (key, one, other) => comparable(key, one) === comparable(key, other);
+
+export const changedKeys = (current, next) =>
+  Object.keys(next).filter((key) => !isSame(key, current[key], next[key]));
+
+export const pick = (source, keys) => Object.fromEntries(keys.map((key) => [key, source[key]]));
+
+/** Refuses an edit when someone else has since given one of its fields a third value. */
+export function refuseConflict(current, fields = {}, was = {}) {
+  const clash = changedKeys(current, fields).some((key) => !isSame(key, current[key], was[key]));
+  if (clash)
+    throw new Refusal('edit_conflict', 'Someone else changed this first, so their version stays.');
+}
+
+/** `updatedAt` rises with every change, even two in one millisecond or after the clock is set back. */
+export const laterStamp = (previous, now) =>
+  now > previous ? now : new Date(Date.parse(previous) + 1).toISOString();

@@ -1,0 +1,131 @@
+// The one path by which a series, or the team calendar under it, changes.
+import { addDays } from '../days.js';
+import { eventAbout } from '../events.js';
+import { changedKeys, laterStamp, pick } from '../fields.js';
+import { editTask } from '../tasks/task-actions.js';
+import { holderIdsOf } from '../tasks/task.js';
+import { runDueOccurrences } from './run-due.js';
+import {
+  dueAtOn,
+  firstRunFrom,
+  movedOn,
+  nextOccurrence,
+  occurrencesWhile,
+  occurrenceTask,
+  runsOn,
+  turnAfter,
+  withUpcoming,
+} from './schedule.js';
+
+/**
+ * A date whose new time had already passed got its task at the old time, and used its turn. While
+ * that task is not yet due, a further change treats the date as pending again.
+ */
+function rewound(series, earlyTasks) {
+  const [date] = earlyTasks.map((task) => task.occurrenceDate).sort();
+  if (!series.active || !(date <= series.lastDate)) return series;
+  const turnsUsed = series.earlyDates.filter(
+    (early) => date <= early && early <= series.lastDate,
+  ).length;
+  return {
+    ...series,
+    nextDate: date,
+    lastDate: addDays(date, -1),
+    nextTurnId: turnAfter(series, -turnsUsed),
+  };
+}
+
+/** Points the series at its first time after now. `overtaken` are pending dates whose new time has passed. */
+function aimed(series, pending, { team, now }) {
+  if (!series.active) return { series: { ...series, nextDate: null }, overtaken: [] };
+  const hasPassed = (date) => dueAtOn(series, team, date) <= now;
+  const overtaken = [];
+  let next = series;
+  for (const { date, dueAt } of pending.filter(
+    ({ date }) => runsOn(series, team, date) && hasPassed(date),
+  )) {
+    overtaken.push({ ...nextOccurrence({ ...next, nextDate: date }, team), dueAt });
+    next = movedOn({ ...next, nextDate: date }, team);
+  }
+  // From yesterday, because a clock change can push a late evening's time past midnight.
+  const yesterday = addDays(team.zone.dateAt(now), -1);
+  let date = firstRunFrom(
+    next,
+    team,
+    next.lastDate >= yesterday ? addDays(next.lastDate, 1) : yesterday,
+  );
+  while (hasPassed(date)) date = firstRunFrom(next, team, addDays(date, 1));
+  return { series: { ...next, nextDate: date }, overtaken };
+}
+
+const withdraw = (task, context) => ({
+  task: { ...task, status: 'withdrawn', updatedAt: laterStamp(task.updatedAt, context.now) },
+  events: [eventAbout(task, 'withdrawn', context, { to: holderIdsOf(task) })],
+});
+
+const plannedFields = ({ template }, occurrences, date) => {
+  const { dueAt, assigneeIds } = occurrences.find((occurrence) => occurrence.date === date) ?? {};
+  return dueAt ? { ...template, dueAt, assigneeIds } : null;
+};
+
+/** Gives an early task what the change altered for its date, and leaves its own edits alone. */
+function follow(task, oldPlan, newPlan, context) {
+  if (!newPlan) return withdraw(task, context);
+  const changes = pick(newPlan, changedKeys(oldPlan ?? {}, newPlan));
+  const { task: followed, events } = editTask(task, changes, context);
+  // People hear of the series' change once, not again for each of its tasks.
+  return { task: followed, events: events.map((event) => ({ ...event, recipientIds: [] })) };
+}
+
+/**
+ * Applies `alter` to a series without losing or doubling a date. `teamBefore` is the team as it was,
+ * when its time zone or closed days are what changed.
+ */
+export function reschedule(records, context, alter, teamBefore = context.team) {
+  const { team, now } = context;
+  const due = runDueOccurrences(records, { team: teamBefore, now });
+  const caughtUp = due.recurrence ?? records.recurrence;
+  const earlyTasks = records.seriesTasks.filter(
+    (task) =>
+      caughtUp.earlyDates.includes(task.occurrenceDate) && !(task.dueAt && task.dueAt <= now),
+  );
+
+  // Time zones lie up to 26 hours apart, so a change can overtake no date beyond the day after tomorrow.
+  const horizon = [addDays(team.zone.dateAt(now), 2), ...caughtUp.earlyDates].sort().pop();
+  const inReach = ({ date }) => date <= horizon;
+  const before = rewound(caughtUp, earlyTasks);
+  const pending = occurrencesWhile(before, teamBefore, inReach);
+  const { series, overtaken } = aimed(alter(before), pending, context);
+  const planned = [...overtaken, ...occurrencesWhile(series, team, inReach)];
+
+  const created = overtaken
+    .filter(({ date }) => !series.earlyDates.includes(date))
+    .map((occurrence) => occurrenceTask(series, occurrence, now));
+  const followed = earlyTasks
+    .map((task) => {
+      const date = task.occurrenceDate;
+      return follow(
+        task,
+        plannedFields(before, pending, date),
+        plannedFields(series, planned, date),
+        context,
+      );
+    })
+    .filter(({ task }) => !earlyTasks.includes(task));
+
+  const freedDates = followed
+    .filter(({ task }) => task.status === 'withdrawn')
+    .map(({ task }) => task.occurrenceDate);
+  const earlyDates = [
+    ...series.earlyDates.filter((date) => !freedDates.includes(date)),
+    ...created.map((task) => task.occurrenceDate),
+  ];
+  return {
+    tasks: [...due.tasks, ...created, ...followed.map(({ task }) => task)],
+    recurrence: withUpcoming(
+      { ...series, earlyDates, updatedAt: laterStamp(series.updatedAt, now) },
+      team,
+    ),
+    events: [...due.events, ...followed.flatMap(({ events }) => events)],
+  };
+}

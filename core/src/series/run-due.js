@@ -1,0 +1,48 @@
+import { eventAbout } from '../events.js';
+import { laterStamp } from '../fields.js';
+import { movedOn, nextOccurrence, occurrenceTask, withUpcoming } from './schedule.js';
+
+function missedBefore(date, seriesTasks, now) {
+  // A task that an owner moved to a later time has not been missed.
+  const isMissed = (task) => task.occurrenceDate < date && (task.dueAt ?? now) <= now;
+  return seriesTasks
+    .filter(isMissed)
+    .map((task) => ({ ...task, status: 'missed', updatedAt: laterStamp(task.updatedAt, now) }));
+}
+
+/**
+ * Moves a series past `context.now`. The latest date that came due gets its task, and any before it
+ * are recorded as missed. `seriesTasks` (its open tasks) matter only with `replaceUnfinished`.
+ */
+export function runDueOccurrences({ recurrence, seriesTasks = [] }, { team, now }) {
+  const due = [];
+  let series = recurrence;
+  while (series.active) {
+    const occurrence = nextOccurrence(series, team);
+    if (occurrence.dueAt > now) break;
+    due.push(occurrence);
+    series = movedOn(series, team);
+  }
+  if (due.length === 0) return { tasks: [], events: [] };
+
+  const { lastDate, earlyDates } = series;
+  const created = due
+    .filter(({ date }) => !earlyDates.includes(date))
+    .map((occurrence) => ({
+      ...occurrenceTask(series, occurrence, now),
+      status: occurrence.date === lastDate ? 'open' : 'missed',
+    }));
+  const replaced = series.replaceUnfinished ? missedBefore(lastDate, seriesTasks, now) : [];
+  return {
+    tasks: [...replaced, ...created],
+    recurrence: withUpcoming(
+      {
+        ...series,
+        earlyDates: earlyDates.filter((date) => date > lastDate),
+        updatedAt: laterStamp(series.updatedAt, now),
+      },
+      team,
+    ),
+    events: replaced.map((task) => eventAbout(task, 'missed', { actorId: null })),
+  };
+}

@@ -1,0 +1,86 @@
+// On which days a series runs, and whose turn each is.
+import { addDays, weekdayOf } from '../days.js';
+import { LIMITS } from '../limits.js';
+import { newTask } from '../tasks/task.js';
+
+export const occurrenceId = (recurrenceId, date) => `${recurrenceId}_${date}`;
+
+/** The series that a task id belongs to, or null for a one-off task. */
+export const seriesIdOf = (taskId) => /^(.+)_\d{4}-\d\d-\d\d$/.exec(taskId)?.[1] ?? null;
+
+const isClosed = (team, date) =>
+  Boolean(team.closedFrom) && team.closedFrom <= date && date <= team.closedUntil;
+
+export const runsOn = (series, team, date) =>
+  series.active &&
+  date >= (series.startsOn ?? date) &&
+  !isClosed(team, date) &&
+  (series.kind === 'daily' || series.weekdays.includes(weekdayOf(date)));
+
+/** The first day, from `date` on, on which an active series runs. */
+export function firstRunFrom(series, team, date) {
+  let day = date < (series.startsOn ?? date) ? series.startsOn : date;
+  while (!runsOn(series, team, day)) day = addDays(isClosed(team, day) ? team.closedUntil : day, 1);
+  return day;
+}
+
+export const dueAtOn = (series, team, date) => team.zone.instantAt(date, series.timeOfDay);
+
+/** Whose turn it is `steps` occurrences after the next one; negative steps go back. */
+export function turnAfter({ template: { assigneeIds }, takeTurns, nextTurnId }, steps) {
+  if (!takeTurns) return null;
+  const count = assigneeIds.length;
+  return assigneeIds[(((assigneeIds.indexOf(nextTurnId) + steps) % count) + count) % count];
+}
+
+export const nextOccurrence = (series, team) => ({
+  taskId: occurrenceId(series.id, series.nextDate),
+  date: series.nextDate,
+  dueAt: dueAtOn(series, team, series.nextDate),
+  assigneeIds: series.takeTurns ? [series.nextTurnId] : series.template.assigneeIds,
+});
+
+/** The series once its next date has used its turn. */
+export const movedOn = (series, team) => ({
+  ...series,
+  lastDate: series.nextDate,
+  nextDate: firstRunFrom(series, team, addDays(series.nextDate, 1)),
+  nextTurnId: turnAfter(series, 1),
+});
+
+/** The occurrences from the next one on, for as long as `wanted(occurrence, index)` holds. */
+export function occurrencesWhile(series, team, wanted) {
+  const occurrences = [];
+  for (let rest = series; rest.active; rest = movedOn(rest, team)) {
+    const occurrence = nextOccurrence(rest, team);
+    if (!wanted(occurrence, occurrences.length)) break;
+    occurrences.push(occurrence);
+  }
+  return occurrences;
+}
+
+/** Fills in the fields that follow from the others: `nextRunAt` and `upcoming`. */
+export function withUpcoming(series, team) {
+  const next = occurrencesWhile(series, team, (_, index) => index < LIMITS.upcomingOccurrences);
+  return {
+    ...series,
+    nextRunAt: next[0]?.dueAt ?? null,
+    upcoming: next.filter(({ date }) => !series.earlyDates.includes(date)),
+  };
+}
+
+/** The task that an occurrence becomes. Lists show upcoming occurrences in this form too. */
+export const occurrenceTask = (series, { taskId, date, dueAt, assigneeIds }, now) =>
+  newTask(
+    {
+      id: taskId,
+      teamId: series.teamId,
+      recurrenceId: series.id,
+      occurrenceDate: date,
+      createdBy: series.createdBy,
+      // Lists break ties by this, so that a row stays put when its task comes into being.
+      seriesCreatedAt: series.createdAt,
+    },
+    { ...series.template, assigneeIds, dueAt },
+    now,
+  );

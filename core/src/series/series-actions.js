@@ -1,0 +1,174 @@
+// What each action does to a series.
+import { editEvents, eventAbout } from '../events.js';
+import {
+  changedKeys,
+  fitToTeam,
+  laterStamp,
+  pick,
+  refuseConflict,
+  TEMPLATE_DEFAULTS,
+} from '../fields.js';
+import { invalid, Refusal } from '../refusal.js';
+import { refuseUnlessOwner } from '../tasks/permissions.js';
+import { reschedule } from './reschedule.js';
+import { turnAfter, withUpcoming } from './schedule.js';
+
+const SCHEDULE_DEFAULTS = {
+  weekdays: [],
+  startsOn: null,
+  takeTurns: false,
+  replaceUnfinished: false,
+};
+const SCHEDULE_KEYS = ['kind', 'timeOfDay', ...Object.keys(SCHEDULE_DEFAULTS)];
+const NO_CHANGE = { tasks: [], events: [] };
+
+export const fieldsOfSeries = (series) => pick(series, ['template', ...SCHEDULE_KEYS]);
+
+/** What is wrong between a series' fields, each of which is valid alone. */
+export function seriesFaults({ kind, weekdays = [], takeTurns, template }) {
+  const faults = {};
+  if (kind === 'weekly' && weekdays.length === 0) faults.weekdays = 'Choose at least one weekday.';
+  if (takeTurns && new Set(template.assigneeIds).size < 2) {
+    faults.takeTurns = 'Taking turns needs at least two people.';
+  }
+  return faults;
+}
+
+function refuseFaults(fields) {
+  const faults = seriesFaults(fields);
+  if (Object.keys(faults).length > 0) throw invalid(faults);
+}
+
+/** Who is next survives a change. If they are gone, the turn passes to whoever followed them. */
+function nextTurnIn(assigneeIds, series) {
+  const oldOrder = series.template.assigneeIds.map((_, steps) => turnAfter(series, steps));
+  return oldOrder.find((userId) => assigneeIds.includes(userId)) ?? assigneeIds[0];
+}
+
+function withSeriesFields(series, fields, team) {
+  const merged = { ...series, ...fields };
+  const template = fitToTeam({ ...series.template, ...fields.template }, team);
+  const takeTurns = merged.takeTurns && template.assigneeIds.length > 1;
+  return {
+    ...merged,
+    template,
+    weekdays: merged.kind === 'weekly' ? [...new Set(merged.weekdays)].sort() : [],
+    takeTurns,
+    nextTurnId: takeTurns ? nextTurnIn(template.assigneeIds, series) : null,
+  };
+}
+
+function changeEvents(before, after, context) {
+  const [oldIds, newIds] = [before.template.assigneeIds, after.template.assigneeIds];
+  const keys = [
+    ...changedKeys(before.template, after.template),
+    ...changedKeys(before, pick(after, SCHEDULE_KEYS)),
+  ];
+  const events = editEvents(after, context, { before: oldIds, after: newIds, keys });
+  if (oldIds.length === 0 || newIds.length > 0) return events;
+  return [...events, eventAbout(after, 'unclaimed', context, { to: context.team.ownerIds })];
+}
+
+const withEvents = (outcome, events) => ({ ...outcome, events: [...outcome.events, ...events] });
+
+function switchTo(changes, type, records, context, to = records.recurrence.template.assigneeIds) {
+  const outcome = reschedule(records, context, (series) => ({ ...series, ...changes }));
+  return withEvents(outcome, [eventAbout(outcome.recurrence, type, context, { to })]);
+}
+
+const HANDLERS = {
+  'recurrence.edit'(records, { baseUpdatedAt, fields, was = {} }, context) {
+    const { recurrence } = records;
+    const { template = {}, ...schedule } = fields;
+    if (baseUpdatedAt !== recurrence.updatedAt) {
+      refuseConflict(recurrence.template, fitToTeam(template, context.team), was.template);
+      refuseConflict(recurrence, schedule, was);
+    }
+    // Turns that were on already just end when fewer than two people are left.
+    refuseFaults({
+      ...recurrence,
+      takeTurns: false,
+      ...schedule,
+      template: { ...recurrence.template, ...template },
+    });
+    const outcome = reschedule(records, context, (series) =>
+      withSeriesFields(series, fields, context.team),
+    );
+    return withEvents(outcome, changeEvents(recurrence, outcome.recurrence, context));
+  },
+
+  'recurrence.pause': (records, _action, context) =>
+    records.recurrence.active ? switchTo({ active: false }, 'paused', records, context) : NO_CHANGE,
+
+  'recurrence.resume': (records, _action, context) =>
+    records.recurrence.active ? NO_CHANGE : switchTo({ active: true }, 'resumed', records, context),
+
+  'recurrence.delete': (records, _action, context) =>
+    switchTo({ active: false, deleted: true }, 'deleted', records, context),
+};
+
+function createSeries(existing, { recurrenceId, fields }, context) {
+  if (existing) throw new Refusal('already_exists', 'A series with this id exists already.');
+  refuseFaults(fields);
+  const { team, actorId, now } = context;
+  const blank = {
+    id: recurrenceId,
+    teamId: team.id,
+    template: TEMPLATE_DEFAULTS,
+    ...SCHEDULE_DEFAULTS,
+    active: false,
+    // The latest date that has used its turn, and the later dates that have a task or were skipped.
+    lastDate: null,
+    earlyDates: [],
+    createdBy: actorId,
+    createdAt: now,
+    updatedAt: now,
+  };
+  const { recurrence } = reschedule({ recurrence: blank, seriesTasks: [] }, context, (series) => ({
+    ...withSeriesFields(series, fields, team),
+    active: true,
+  }));
+  const userIds = recurrence.template.assigneeIds;
+  return {
+    tasks: [],
+    recurrence: { ...recurrence, updatedAt: now },
+    events: [eventAbout(recurrence, 'created', context, { to: userIds, detail: { userIds } })],
+  };
+}
+
+export function actOnSeries(records, action, context) {
+  refuseUnlessOwner(context);
+  if (action.type === 'recurrence.create') return createSeries(records.recurrence, action, context);
+  if (!records.recurrence || records.recurrence.deleted)
+    throw new Refusal('not_found', 'This series was deleted.');
+  return HANDLERS[action.type](records, action, context);
+}
+
+/** Pauses a series whose team has no room for another unfinished task, without creating what is due. */
+export function pauseAtTaskLimit(recurrence, { team, now }) {
+  const paused = {
+    ...recurrence,
+    active: false,
+    nextDate: null,
+    updatedAt: laterStamp(recurrence.updatedAt, now),
+  };
+  return {
+    tasks: [],
+    recurrence: withUpcoming(paused, team),
+    events: [eventAbout(paused, 'limitPaused', { actorId: null }, { to: team.ownerIds })],
+  };
+}
+
+/** Clears from a template the people and labels that have left the team. */
+export function pruneSeries(recurrence, context) {
+  const pruned = withSeriesFields(recurrence, {}, context.team);
+  if (changedKeys(recurrence.template, pruned.template).length === 0) return NO_CHANGE;
+  return {
+    tasks: [],
+    recurrence: withUpcoming(
+      { ...pruned, updatedAt: laterStamp(pruned.updatedAt, context.now) },
+      context.team,
+    ),
+    events: changeEvents(recurrence, pruned, context).filter((event) => event.type === 'unclaimed'),
+  };
+}

@@ -1,0 +1,46 @@
+import { PRIORITIES } from '../limits.js';
+
+const compareText = (one, other) => (one < other ? -1 : Number(one > other));
+
+// Sorts after every ISO time.
+const UNDATED = '~';
+
+/** Soonest first and undated last; ties by priority, then by creation. */
+export const byDueTime = (one, other) =>
+  compareText(one.dueAt ?? UNDATED, other.dueAt ?? UNDATED) ||
+  PRIORITIES.indexOf(other.priority) - PRIORITIES.indexOf(one.priority) ||
+  compareText(one.seriesCreatedAt ?? one.createdAt, other.seriesCreatedAt ?? other.createdAt) ||
+  compareText(one.id, other.id);
+
+export const byLatestDone = (one, other) =>
+  compareText(other.completedAt, one.completedAt) || compareText(other.id, one.id);
+
+/** The first index of a sorted list at which `isBefore` stops holding. */
+export function partitionPoint(sorted, isBefore) {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isBefore(sorted[middle])) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+const FEW = 64;
+
+/** A sorted list without `dropped` and with `added`. A small change does not sort the whole again. */
+export function resorted(sorted, dropped, added, compare) {
+  if (dropped.length + added.length === 0) return sorted;
+  if (dropped.length + added.length > FEW) {
+    const gone = new Set(dropped);
+    return sorted
+      .filter((item) => !gone.has(item))
+      .concat(added)
+      .sort(compare);
+  }
+  const result = sorted.slice();
+  const placeOf = (item) => partitionPoint(result, (other) => compare(other, item) < 0);
+  for (const item of dropped) result.splice(placeOf(item), 1);
+  for (const item of added) result.splice(placeOf(item), 0, item);
+  return result;
+}

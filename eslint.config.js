@@ -1,0 +1,48 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const forbidImports = (files, group, message) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+export default defineConfig([
+  globalIgnores(['mobile/dist', 'mobile/.expo', 'mobile/ios', 'mobile/android', 'data']),
+  expo,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-undef': 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'no-var': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: [
+      '{server,scripts,bench,e2e}/**',
+      'core/test/**',
+      'mobile/test/**',
+      '*.js',
+      'mobile/*.config.js',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
+  forbidImports(
+    ['core/src/**'],
+    ['node:*', 'react*', '@shared-team-task/*', '**/server/**', '**/mobile/**'],
+    'core is pure: no I/O, no React, and neither of the other packages.',
+  ),
+  forbidImports(
+    ['server/src/**'],
+    ['@shared-team-task/mobile*', '**/mobile/**'],
+    'The server never imports the app.',
+  ),
+  forbidImports(
+    ['mobile/src/**', 'mobile/App.js'],
+    ['@shared-team-task/server*', '**/server/**'],
+    'The app never imports the server.',
+  ),
+]);
