@@ -1,0 +1,94 @@
+// The one-time codes that prove a mailbox. `purpose` keeps a sign-in code apart from an add-email code.
+import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal } from '@shared-team-task/core';
+import { networkOf, openCounter, rateLimited, spend, withRetryAfter } from './rate-limits.js';
+import { digest, randomCode } from './secrets.js';
+
+const LIFETIME_MINUTES = 10;
+const TRIES_BEFORE_LOCK = 3;
+const LOCK_MS = MINUTE_MS;
+const DAILY_TRIES = { fromOneNetwork: 20, inAll: 100 };
+const MAILS_PER_ADDRESS = {
+  limit: 10,
+  windowMs: HOUR_MS,
+  message: 'That address has had 10 codes this hour. Try again later.',
+};
+const MAILS_PER_NETWORK = {
+  limit: 100,
+  windowMs: HOUR_MS,
+  message: 'This network has asked for 100 codes this hour. Try again later.',
+};
+
+export async function mailCode({ transact, mailer }, request, { email, purpose }) {
+  const code = randomCode('0123456789', 6);
+  await transact(async (write) => {
+    await spend(write, MAILS_PER_ADDRESS, 'code mails', email);
+    await spend(write, MAILS_PER_NETWORK, 'code mails from', networkOf(request));
+    const fresh = {
+      codeHash: digest(email, code),
+      expiresAt: write.now + LIFETIME_MINUTES * MINUTE_MS,
+    };
+    await write.db
+      .insertInto('mailedCodes')
+      .values({ key: digest(purpose, email), ...fresh })
+      .onConflict((conflict) => conflict.column('key').doUpdateSet(fresh))
+      .execute();
+  });
+  await mailer.send({
+    to: email,
+    subject: 'Your Shared Team Task code',
+    text: `Your code is ${code}\n\nIt works once, for ${LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
+  });
+  return {};
+}
+
+/** Uses up a right code. For any other it returns a refusal, which must be committed to count. */
+export async function redeemCode(write, request, { email, code, purpose }) {
+  const lock = await openCounter(write, LOCK_MS, 'lock', email);
+  if (lock.count > 0) {
+    const message = `Too many wrong codes. Try again in ${Math.ceil(lock.remainingMs / 1000)} seconds.`;
+    return withRetryAfter(new Refusal('locked', message), lock.remainingMs);
+  }
+  const streak = await openCounter(write, DAY_MS, 'wrong in a row', email);
+  const fromNetwork = await openCounter(write, DAY_MS, 'wrong from', email, networkOf(request));
+  const inAll = await openCounter(write, DAY_MS, 'wrong', email);
+  for (const [counter, limit] of [
+    [inAll, DAILY_TRIES.inAll],
+    [fromNetwork, DAILY_TRIES.fromOneNetwork],
+  ]) {
+    if (counter.count >= limit) {
+      return rateLimited(
+        `That address has had ${limit} wrong codes today. Try again tomorrow.`,
+        counter.remainingMs,
+      );
+    }
+  }
+
+  const used = await write.db
+    .deleteFrom('mailedCodes')
+    .where('key', '=', digest(purpose, email))
+    .where('codeHash', '=', digest(email, code))
+    .where('expiresAt', '>', write.now)
+    .returning('key')
+    .executeTakeFirst();
+  if (used) {
+    await streak.clear();
+    return null;
+  }
+
+  await fromNetwork.add();
+  await inAll.add();
+  const triesLeft = TRIES_BEFORE_LOCK - streak.count - 1;
+  if (triesLeft > 0) {
+    await streak.add();
+    return new Refusal(
+      'wrong_code',
+      `That code is wrong or has expired. ${triesLeft} ${triesLeft > 1 ? 'tries' : 'try'} left.`,
+    );
+  }
+  await streak.clear();
+  await lock.add();
+  return withRetryAfter(
+    new Refusal('wrong_code', 'That code is wrong or has expired. Try again in 60 seconds.'),
+    LOCK_MS,
+  );
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { chunks } from '../chunks.js';
+
+const CHANNEL = 'shared_team_task';
+const DEADLOCK = '40P01';
+// NOTIFY takes 8,000 bytes, and a key is a UUID.
+const KEYS_PER_NOTICE = 150;
+const RECONNECT_MS = 500;
+
+// Counters and epoch milliseconds are bigint columns that fit a Number.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+// A broken connection also fails the query in progress, which is where it is handled.
+const ignore = () => {};
+
+async function listenUntil(signal, connection, { onNotice, onGap }) {
+  while (!signal.aborted) {
+    const client = new pg.Client(connection).on('error', ignore).on('notification', onNotice);
+    const ended = new Promise((resolve) => client.once('end', resolve));
+    const end = () => client.end();
+    signal.addEventListener('abort', end);
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+      onGap();
+      await ended;
+    } catch {
+      await end();
+    }
+    signal.removeEventListener('abort', end);
+    await pause(RECONNECT_MS, null, { signal }).catch(ignore);
+  }
+}
+
+export async function openPostgres(connectionString) {
+  const connection = { connectionString, types, keepAlive: true, connectionTimeoutMillis: 10_000 };
+  const pool = new pg.Pool(connection)
+    .on('error', ignore)
+    .on('connect', (client) => client.on('error', ignore));
+  const kysely = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const processId = randomUUID();
+  const closing = new AbortController();
+  await pool.query('select 1');
+
+  async function write(work, retries = 3) {
+    try {
+      return await kysely.transaction().execute(work);
+    } catch (error) {
+      if (error.code !== DEADLOCK || retries === 0) throw error;
+      return write(work, retries - 1);
+    }
+  }
+
+  return {
+    kysely,
+    read: (work) => kysely.transaction().setIsolationLevel('repeatable read').execute(work),
+    write,
+    async announce(trx, keys) {
+      for (const some of chunks(keys, KEYS_PER_NOTICE)) {
+        await sql`select pg_notify(${CHANNEL}, ${[processId, ...some].join()})`.execute(trx);
+      }
+    },
+    listen({ onKeys, onGap }) {
+      const onNotice = ({ payload }) => {
+        const [sender, ...keys] = payload.split(',');
+        if (sender !== processId) onKeys(keys);
+      };
+      listenUntil(closing.signal, connection, { onNotice, onGap });
+    },
+    // Classes 08 connection, 40 rollback, 53 resources, 57 shutdown and 58 I/O; then Node's and pg's own.
+    isOutage: (error) =>
+      /^(08|40|53|57|58|25006|E[A-Z_]+$)/.test(error.code) ||
+      /Connection terminated|not queryable|timeout exceeded when trying to connect/.test(
+        error.message,
+      ),
+    async close() {
+      closing.abort();
+      await kysely.destroy();
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { rateLimited } from '../auth/rate-limits.js';
+
+export const HELD_REQUESTS_PER_PERSON = 20;
+
+/** Wakes held feed requests. A key is the id of a team or of a person. */
+export function createHub() {
+  const watchersByKey = new Map();
+  let isClosed = false;
+
+  function wake(keys) {
+    const watched = keys.filter((key) => watchersByKey.has(key));
+    if (watched.length === 0) return;
+    // The writer's own reply leaves first.
+    setImmediate(() => {
+      const sharedReads = new Map();
+      for (const key of watched)
+        watchersByKey.get(key)?.forEach((watcher) => watcher(key, sharedReads));
+    });
+  }
+
+  /**
+   * Start watching before reading, so that no change falls in between. `next()` resolves at the first
+   * change since the last call, or with null once the watch has ended. Requests woken together get
+   * the same `sharedReads`, and so can read the change once for all.
+   */
+  function watch({ teamId, userId, ms }) {
+    if (watchersByKey.get(userId)?.size >= HELD_REQUESTS_PER_PERSON) {
+      throw rateLimited(
+        `At most ${HELD_REQUESTS_PER_PERSON} devices or tabs can wait for changes at once.`,
+        5000,
+      );
+    }
+    let news = null;
+    let hasEnded = isClosed;
+    let resume = () => {};
+    const watcher = (key, sharedReads) => {
+      news = { sharedReads, isPersonal: news?.isPersonal || key === userId };
+      resume();
+    };
+    const timer = setTimeout(end, ms);
+    watcher.end = end;
+    for (const key of [teamId, userId])
+      watchersByKey.set(key, (watchersByKey.get(key) ?? new Set()).add(watcher));
+
+    function end() {
+      hasEnded = true;
+      clearTimeout(timer);
+      for (const key of [teamId, userId]) {
+        watchersByKey.get(key)?.delete(watcher);
+        if (watchersByKey.get(key)?.size === 0) watchersByKey.delete(key);
+      }
+      resume();
+    }
+
+    async function next() {
+      if (!news && !hasEnded) await new Promise((resolve) => (resume = resolve));
+      const taken = news;
+      news = null;
+      return taken;
+    }
+
+    return { next, end };
+  }
+
+  return {
+    wake,
+    watch,
+    wakeAll: () => wake([...watchersByKey.keys()]),
+    close() {
+      isClosed = true;
+      for (const watchers of watchersByKey.values()) watchers.forEach((watcher) => watcher.end());
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { invalid } from '@shared-team-task/core';
+import { findSession } from '../auth/sessions.js';
+import { queryOf } from '../http/query.js';
+import { requireRole } from '../teams/roster.js';
+import { changesJson, isEmpty, readChanges } from './changes.js';
+
+const LONGEST_WAIT_SECONDS = 25;
+
+function feedQuery(request) {
+  const { since, wait = '0', personal } = queryOf(request);
+  if (Array.isArray(since)) throw invalid({ since: 'Give since only once.' });
+  if (!/^\d+(\.\d+)?$/.test(wait) || Number(wait) > LONGEST_WAIT_SECONDS) {
+    throw invalid({ wait: `wait must be a number of seconds from 0 to ${LONGEST_WAIT_SECONDS}.` });
+  }
+  if (!/^\d{1,15}$/.test(personal ?? '0'))
+    throw invalid({ personal: 'personal must be a whole number.' });
+  return {
+    cursor: since,
+    waitMs: Number(wait) * 1000,
+    personal: Number(personal ?? request.session.version),
+  };
+}
+
+export function feedRoutes(app, { database, clock, hub }) {
+  async function waitForChanges(request, { cursor, personal }, watch) {
+    const { teamId } = request.params;
+    const { userId, tokenHash } = request.session;
+    const read = () => readChanges(database, { teamId, userId, cursor, now: clock.now() });
+    const readShared = (reads) => {
+      const key = `${teamId} ${cursor}`;
+      if (!reads.has(key)) reads.set(key, read());
+      return reads.get(key);
+    };
+
+    let changes = requireRole(await read(), userId);
+    let { session } = request;
+    // The session was read before the watch began, so a personal change may lie in between.
+    if (watch && isEmpty(changes)) session = await findSession(database.kysely, tokenHash);
+    while (watch && isEmpty(changes) && session.version === personal) {
+      const news = await watch.next();
+      if (!news) break;
+      changes = requireRole(await readShared(news.sharedReads), userId);
+      if (news.isPersonal) session = await findSession(database.kysely, tokenHash);
+    }
+    return changesJson(changes, session, clock.now());
+  }
+
+  app.get('/teams/:teamId/changes', async (request, reply) => {
+    const query = feedQuery(request);
+    const { params, session } = request;
+    const watch =
+      query.waitMs > 0 &&
+      hub.watch({ teamId: params.teamId, userId: session.userId, ms: query.waitMs });
+    if (watch) reply.raw.once('close', watch.end);
+    const json = await waitForChanges(request, query, watch);
+    reply.type('application/json');
+    return json;
+  });
+}

@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import { prepared, preparedInsert } from '../db/prepared.js';
+
+const raiseVersion = prepared((db, $) =>
+  db
+    .updateTable('users')
+    .set((eb) => ({ version: eb('version', '+', $.by) }))
+    .where('id', '=', $.userId)
+    .returning('version'),
+);
+
+const insert = preparedInsert('inbox', [
+  'userId',
+  'number',
+  'teamId',
+  'taskId',
+  'type',
+  'actorId',
+  'event',
+  'createdAt',
+]);
+
+// Literal, so that it matches the partial index.
+const dropUnreadTicks = prepared((db, $) =>
+  db
+    .deleteFrom('inbox')
+    .where('userId', '=', $.userId)
+    .where('taskId', '=', $.taskId)
+    .where('teamId', '=', $.teamId)
+    .where(sql`"type" = 'stepDone' and "readAt" is null`),
+);
+
+/** Writes a transaction's inbox events. Returns everyone whose own data has changed in it. */
+export async function deliverEvents({ db, now, notices, touchedUserIds }) {
+  const noticesByUser = new Map([...touchedUserIds].map((userId) => [userId, []]));
+  for (const notice of notices) {
+    for (const userId of notice.event.recipientIds) {
+      if (!noticesByUser.has(userId)) noticesByUser.set(userId, []);
+      noticesByUser.get(userId).push(notice);
+    }
+  }
+  // In id order, so that writes to two teams cannot each hold a person whom the other needs.
+  const userIds = [...noticesByUser.keys()].sort();
+  for (const userId of userIds) {
+    const received = noticesByUser.get(userId);
+    const [user] = await raiseVersion(db, { userId, by: received.length || 1 });
+    for (const [index, { roster, event }] of user ? received.entries() : []) {
+      const { type, title, detail, recurrenceId, taskId, inboxType, actorId } = event;
+      const row = {
+        userId,
+        teamId: roster.team.id,
+        taskId,
+        type: inboxType,
+        actorId,
+        createdAt: now,
+      };
+      if (inboxType === 'stepDone') await dropUnreadTicks(db, row);
+      const number = user.version - received.length + 1 + index;
+      await insert(db, {
+        ...row,
+        number,
+        event: JSON.stringify({ type, title, detail, recurrenceId }),
+      });
+    }
+  }
+  return userIds;
+}

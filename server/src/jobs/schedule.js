@@ -1,0 +1,28 @@
+import { Cron } from 'croner';
+import { createDueOccurrences } from '../recurrence/job.js';
+import { sendDigests } from '../reminders/digest-job.js';
+import { sendReminders } from '../reminders/reminder-job.js';
+import { cleanUp } from './cleanup.js';
+
+// In the order of a full pass: reminders must see the tasks that have just come due.
+const JOBS = [
+  ['*/5 * * * *', createDueOccurrences],
+  ['* * * * *', sendReminders],
+  ['* * * * *', sendDigests],
+  ['17 3 * * *', cleanUp],
+];
+
+export async function runEveryJob(services) {
+  for (const [, job] of JOBS) await job(services);
+  await services.pushSender.idle();
+}
+
+/** Runs every job now, and then on its schedule. Returns the function that stops them. */
+export function scheduleJobs(services) {
+  const logError = (error) => services.log.error(error);
+  runEveryJob(services).catch(logError);
+  const crons = JOBS.map(
+    ([pattern, job]) => new Cron(pattern, { protect: true, catch: logError }, () => job(services)),
+  );
+  return () => crons.forEach((cron) => cron.stop());
+}

@@ -1,0 +1,68 @@
+import { joinWords, Refusal } from '@shared-team-task/core';
+import { isLastOwner, pruneTasks, removeMember, teamIdsOf } from '../teams/membership.js';
+import { findUser, openTeams } from './users.js';
+
+const EVERY_STATUS = ['open', 'done', 'missed', 'withdrawn', 'deleted'];
+
+/** Decline reasons are the only words of a member's that history and other people's inboxes hold. */
+async function eraseReasons({ db, id: teamId, roster }, userId) {
+  const withoutReason = (event) => (event.type === 'declined' ? { ...event, detail: {} } : event);
+  const changes = await db
+    .selectFrom('history')
+    .select(['taskId', 'seq', 'events'])
+    .where('teamId', '=', teamId)
+    .where('actorId', '=', userId)
+    .where('events', 'like', '%"declined"%')
+    .execute();
+  for (const { taskId, seq, events } of changes) {
+    await db
+      .updateTable('history')
+      .set({ events: JSON.stringify(JSON.parse(events).map(withoutReason)) })
+      .where((eb) => eb.and({ teamId, taskId, seq }))
+      .execute();
+  }
+  const notices = await db
+    .selectFrom('inbox')
+    .select(['userId', 'number', 'event'])
+    .where('userId', 'in', [...roster.memberById.keys()])
+    .where((eb) => eb.and({ teamId, actorId: userId, type: 'declined' }))
+    .execute();
+  for (const { event, ...key } of notices) {
+    await db
+      .updateTable('inbox')
+      .set({ event: JSON.stringify(withoutReason(JSON.parse(event))) })
+      .where((eb) => eb.and(key))
+      .execute();
+  }
+}
+
+export async function deleteAccount(write, userId) {
+  const { db } = write;
+  const formerTeamIds = await teamIdsOf(db, userId, 'formerMemberships');
+  await openTeams(write, [...formerTeamIds, ...(await teamIdsOf(db, userId))]);
+  // Lock the person, then look again: they may have joined a team a moment ago.
+  await db.updateTable('users').set({ lastTeamId: null }).where('id', '=', userId).execute();
+  const teams = await openTeams(write, [...formerTeamIds, ...(await teamIdsOf(db, userId))]);
+
+  const ownedAlone = teams
+    .filter((team) => isLastOwner(team, userId))
+    .map((team) => `“${team.roster.team.name}”`);
+  if (ownedAlone.length > 0) {
+    const advice = 'Make someone else an owner, or delete the team, first.';
+    throw new Refusal(
+      'sole_owner',
+      `You are the only owner of ${joinWords(ownedAlone)}. ${advice}`,
+    );
+  }
+
+  const { email } = await findUser(db, userId);
+  for (const team of teams) {
+    if (team.roster.memberById.has(userId)) await removeMember(team, userId, null);
+    await pruneTasks(team, { id: userId, actorId: null, statuses: EVERY_STATUS });
+    await eraseReasons(team, userId);
+  }
+  await db.deleteFrom('invites').where('email', '=', email).execute();
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+  write.touchedUserIds.add(userId);
+  return {};
+}

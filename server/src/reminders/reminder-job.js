@@ -1,0 +1,182 @@
+// Due-soon and overdue pushes. A row in `reminders` is written before its push leaves, so that only
+// one run sends it, and is taken back if the relay was down, so that the next run tries again.
+import { DAY_MS, isUnclaimed, MINUTE_MS, occurrenceTask, stateAt } from '@shared-team-task/core';
+import { prepared, slotsFor } from '../db/prepared.js';
+import { inBatches } from '../jobs/in-batches.js';
+import { withoutFloods } from '../push/sender.js';
+import { seriesDueBy } from '../recurrence/store.js';
+import { fromBody, LONGEST_LEAD_MS } from '../tasks/store.js';
+import { toIso, toMs } from '../time/iso.js';
+
+const DUE_SOON = -1;
+// An occurrence becomes a task within five minutes. One that has not will be recorded as missed.
+const OCCURRENCE_GRACE_MS = 10 * MINUTE_MS;
+
+const claimReminder = prepared((db) =>
+  db
+    .insertInto('reminders')
+    .values(slotsFor(['teamId', 'taskId', 'userId', 'dueAt', 'stage', 'expiresAt']))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['teamId', 'taskId', 'userId'])
+        .doUpdateSet(({ ref }) => ({
+          dueAt: ref('excluded.dueAt'),
+          stage: ref('excluded.stage'),
+          expiresAt: ref('excluded.expiresAt'),
+        }))
+        .where((eb) =>
+          eb.or([
+            eb('reminders.dueAt', '!=', eb.ref('excluded.dueAt')),
+            eb('reminders.stage', '<', eb.ref('excluded.stage')),
+          ]),
+        ),
+    )
+    .returning('stage'),
+);
+
+const setRemindAt = prepared((db, $) =>
+  db
+    .updateTable('tasks')
+    .set({ remindAt: $.remindAt })
+    .where('teamId', '=', $.teamId)
+    .where('id', '=', $.taskId)
+    .where('status', '=', 'open'),
+);
+
+/** Read under the team's lock, so that a task finished a moment ago reminds nobody. */
+async function tasksToCheck(db, teamId, now) {
+  const tasks = await db
+    .selectFrom('tasks')
+    .select('body')
+    .where('remindAt', '<=', now)
+    .where('teamId', '=', teamId)
+    .execute();
+  const series = await seriesDueBy(db, now + LONGEST_LEAD_MS)
+    .select('body')
+    .where('teamId', '=', teamId)
+    .execute();
+  const occurrences = series
+    .map(fromBody)
+    .flatMap((each) =>
+      each.upcoming
+        .filter(
+          ({ dueAt }) =>
+            toMs(dueAt) > now - OCCURRENCE_GRACE_MS && toMs(dueAt) <= now + LONGEST_LEAD_MS,
+        )
+        .map((occurrence) => occurrenceTask(each, occurrence, toIso(now))),
+    );
+  return [...tasks.map(fromBody), ...occurrences];
+}
+
+const recipientsOf = (task, { ownerIds }, now) =>
+  isUnclaimed(task)
+    ? ownerIds
+    : task.assignments
+        .filter((each) => ['pending', 'accepted'].includes(stateAt(each, toIso(now))))
+        .map((each) => each.userId);
+
+/** An overdue task is next looked at a day on, or when someone's snooze ends. */
+function nextCheck(task, stage, now) {
+  const wakeTimes = task.assignments
+    .map(({ snoozeUntil }) => toMs(snoozeUntil))
+    .filter((time) => time > now);
+  return Math.min(toMs(task.dueAt) + (stage + 1) * DAY_MS, ...wakeTimes);
+}
+
+function bodyOf(task, stage, now) {
+  const minutes = Math.ceil((toMs(task.dueAt) - now) / MINUTE_MS);
+  const when = stage === DUE_SOON ? `Due in ${minutes} min` : 'Overdue';
+  return `${when}${isUnclaimed(task) ? ', unclaimed' : ''}: ${task.title}`;
+}
+
+async function leadByReachableMember(db, { members }) {
+  const rows = await db
+    .selectFrom('users')
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .select(['users.id', 'dueSoonMinutes'])
+    .where(
+      'users.id',
+      'in',
+      members.map(({ userId }) => userId),
+    )
+    .where('pushToken', 'is not', null)
+    .execute();
+  return new Map(rows.map(({ id, dueSoonMinutes }) => [id, dueSoonMinutes * MINUTE_MS]));
+}
+
+async function claimReminders(write, teamId) {
+  const { db, now } = write;
+  const { roster } = (await write.openTeam(teamId)) ?? {};
+  if (!roster) return [];
+  const leadOf = await leadByReachableMember(db, roster);
+  const messages = [];
+  for (const task of await tasksToCheck(db, teamId, now)) {
+    const dueAt = toMs(task.dueAt);
+    const stage = now < dueAt ? DUE_SOON : Math.floor((now - dueAt) / DAY_MS);
+    const data = { teamId, taskId: task.id };
+    for (const userId of recipientsOf(task, roster.facts, now)) {
+      if (!leadOf.has(userId) || now < dueAt - leadOf.get(userId)) continue;
+      const [claimed] = await claimReminder(db, {
+        ...data,
+        userId,
+        dueAt,
+        stage,
+        expiresAt: now + 2 * DAY_MS,
+      });
+      const kind = stage === DUE_SOON ? 'dueSoon' : 'overdue';
+      if (claimed)
+        messages.push({
+          userId,
+          kind,
+          title: roster.team.name,
+          body: bodyOf(task, stage, now),
+          data,
+          task,
+        });
+    }
+    if (stage !== DUE_SOON)
+      await setRemindAt(db, { ...data, remindAt: nextCheck(task, stage, now) });
+  }
+  return messages;
+}
+
+async function takeBack({ db, now }, { userId, data, task }) {
+  await db
+    .deleteFrom('reminders')
+    .where((eb) => eb.and({ ...data, userId }))
+    .execute();
+  await db
+    .updateTable('tasks')
+    .set({ remindAt: now })
+    .where((eb) =>
+      eb.and({ teamId: data.teamId, id: task.id, status: 'open', dueAt: toMs(task.dueAt) }),
+    )
+    .execute();
+}
+
+const summarize = (parts) => ({
+  title: `${parts.length} tasks are overdue`,
+  body: parts
+    .slice(0, 3)
+    .map(({ task }) => task.title)
+    .join('\n'),
+  parts,
+});
+
+export async function sendReminders({ database, clock, transact, pushSender, log }) {
+  const db = database.kysely;
+  const now = clock.now();
+  const rows = await db
+    .selectFrom('tasks')
+    .select('teamId')
+    .where('remindAt', '<=', now)
+    .unionAll(seriesDueBy(db, now + LONGEST_LEAD_MS).select('teamId'))
+    .execute();
+  const teamIds = [...new Set(rows.map((row) => row.teamId))];
+  const messages = await inBatches(teamIds, log, (teamId) =>
+    transact((write) => claimReminders(write, teamId)),
+  );
+  const failed = await pushSender.send(withoutFloods(messages.flat(), 'overdue', summarize));
+  const unsent = failed.flatMap((message) => message.parts ?? message);
+  await inBatches(unsent, log, (message) => transact((write) => takeBack(write, message)));
+}

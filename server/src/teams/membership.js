@@ -1,0 +1,106 @@
+import { LIMITS, pruneSeries, pruneTask, Refusal } from '@shared-team-task/core';
+import { countRows } from '../db/count.js';
+import { allSeries } from '../recurrence/store.js';
+import { tasksMentioning } from '../tasks/store.js';
+
+const FIRST_VIEW = { tab: null, assigneeFilter: null, priorityFilter: null, showDone: false };
+
+export const viewJson = (view) => JSON.stringify({ ...FIRST_VIEW, ...view });
+
+export async function addMember(team, userId, role) {
+  const { db, write } = team;
+  if (team.roster.members.length >= LIMITS.membersPerTeam) {
+    throw new Refusal('limit_reached', `A team can have at most ${LIMITS.membersPerTeam} members.`);
+  }
+  // First, because it locks the person against joining other teams at the same moment.
+  await db.updateTable('users').set({ lastTeamId: team.id }).where('id', '=', userId).execute();
+  if (
+    (await countRows(db.selectFrom('memberships').where('userId', '=', userId))) >=
+    LIMITS.teamsPerPerson
+  ) {
+    throw new Refusal('limit_reached', `You can be in at most ${LIMITS.teamsPerPerson} teams.`);
+  }
+  await db
+    .insertInto('memberships')
+    .values({
+      teamId: team.id,
+      userId,
+      role,
+      joinedAt: write.now,
+      lastView: viewJson(),
+      seq: team.nextSeq(),
+    })
+    .execute();
+  await db.deleteFrom('removals').where('teamId', '=', team.id).where('id', '=', userId).execute();
+  await team.rosterChanged();
+  write.touchedUserIds.add(userId);
+}
+
+/** Marks a member or label as removed, once its row is gone, and clears it from tasks and templates. */
+export async function clearRemoved(team, { kind, id, actorId, statuses }) {
+  await team.db
+    .insertInto('removals')
+    .values({ teamId: team.id, kind, id, seq: team.nextSeq(), removedAt: team.write.now })
+    .execute();
+  await team.rosterChanged();
+  const context = team.context(actorId);
+  for (const series of await allSeries(team.db, team.id))
+    await team.save(pruneSeries(series, context));
+  await pruneTasks(team, { id, actorId, statuses });
+}
+
+export async function pruneTasks(team, { id, actorId, statuses }) {
+  for (const task of await tasksMentioning(team.db, { teamId: team.id, id, statuses })) {
+    await team.save(pruneTask(task, team.context(actorId)), [task]);
+  }
+}
+
+export const isLastOwner = ({ roster }, userId) =>
+  roster.facts.ownerIds.length === 1 && roster.facts.ownerIds[0] === userId;
+
+export async function removeMember(team, userId, actorId) {
+  const { db, id: teamId } = team;
+  const { email } = team.roster.memberById.get(userId);
+  await db
+    .deleteFrom('memberships')
+    .where('teamId', '=', teamId)
+    .where('userId', '=', userId)
+    .execute();
+  await db.deleteFrom('inbox').where('userId', '=', userId).where('teamId', '=', teamId).execute();
+  await db
+    .updateTable('users')
+    .set({ lastTeamId: null })
+    .where('id', '=', userId)
+    .where('lastTeamId', '=', teamId)
+    .execute();
+  // An unused invite would let them straight back in.
+  await db
+    .deleteFrom('invites')
+    .where('teamId', '=', teamId)
+    .where('email', '=', email)
+    .where('usesLeft', '>', 0)
+    .execute();
+  await db
+    .insertInto('formerMemberships')
+    .values({ userId, teamId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  // Done tasks keep their assignees: they are the record of who did the work.
+  await clearRemoved(team, { kind: 'members', id: userId, actorId, statuses: ['open'] });
+  team.write.touchedUserIds.add(userId);
+}
+
+export const teamIdsOf = async (db, userId, table = 'memberships') =>
+  (await db.selectFrom(table).select('teamId').where('userId', '=', userId).execute())
+    .map((row) => row.teamId)
+    .sort();
+
+export async function updateMember(team, userId, changes) {
+  await team.db
+    .updateTable('memberships')
+    .set({ ...changes, seq: team.nextSeq() })
+    .where('teamId', '=', team.id)
+    .where('userId', '=', userId)
+    .execute();
+  await team.rosterChanged();
+}

@@ -1,0 +1,103 @@
+// A roster is all of a team but its tasks and series. Nearly every request needs it, and it seldom changes.
+import { FORMER_MEMBER, Refusal, teamFacts } from '@shared-team-task/core';
+import { LRUCache } from 'lru-cache';
+import { prepared } from '../db/prepared.js';
+import { toIso } from '../time/iso.js';
+import { zoneNamed } from '../time/zones.js';
+
+export const TEAM_STATE = [
+  'id',
+  'epoch',
+  'seq',
+  'prunedSeq',
+  'rosterSeq',
+  'rosterStamp',
+  'seriesSeq',
+  'unfinishedCount',
+];
+
+const selectState = prepared((db, $) =>
+  db.selectFrom('teams').select(TEAM_STATE).where('id', '=', $.teamId),
+);
+
+export const teamRecord = ({
+  id,
+  name,
+  timezone,
+  closedFrom,
+  closedUntil,
+  createdAt,
+  createdBy,
+}) => ({
+  id,
+  name,
+  timezone,
+  closedFrom,
+  closedUntil,
+  createdAt: toIso(createdAt),
+  createdBy,
+});
+
+export const labelRecord = ({ id, teamId, name, sortOrder }) => ({ id, teamId, name, sortOrder });
+
+export async function loadRoster(db, teamId) {
+  const team = teamRecord(
+    await db.selectFrom('teams').selectAll().where('id', '=', teamId).executeTakeFirst(),
+  );
+  const memberRows = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['userId', 'displayName', 'email', 'role', 'joinedAt', 'seq'])
+    .where('teamId', '=', teamId)
+    .orderBy('joinedAt')
+    .orderBy('userId')
+    .execute();
+  const members = memberRows.map((row) => ({
+    ...row,
+    displayName: row.displayName ?? 'New member',
+  }));
+  const labels = await db
+    .selectFrom('labels')
+    .selectAll()
+    .where('teamId', '=', teamId)
+    .orderBy('sortOrder')
+    .execute();
+  const [categories, locations] = ['categories', 'locations'].map((kind) =>
+    labels.filter((each) => each.kind === kind),
+  );
+  const memberById = new Map(members.map((member) => [member.userId, member]));
+  return {
+    team,
+    members,
+    categories,
+    locations,
+    memberById,
+    facts: teamFacts({ team, members, categories, locations }, zoneNamed(team.timezone)),
+    nameOf: (userId) => memberById.get(userId)?.displayName ?? FORMER_MEMBER,
+  };
+}
+
+// Each change gives the roster a new random stamp, so an entry is never stale, in any process.
+const rosterByStamp = new LRUCache({ max: 5000 });
+
+/** `db` must be the snapshot or transaction in which `state` was read. */
+export async function rosterOf(db, { id, rosterStamp }) {
+  const roster = rosterByStamp.get(rosterStamp) ?? (await loadRoster(db, id));
+  rosterByStamp.set(rosterStamp, roster);
+  return roster;
+}
+
+/** The team's counters and roster, or null if there is no such team. */
+export async function readTeam(db, teamId) {
+  const [state] = await selectState(db, { teamId });
+  return state ? { state, roster: await rosterOf(db, state) } : null;
+}
+
+/** Returns `team` (read or locked) if the person has `role` in it; an owner has both roles. */
+export function requireRole(team, userId, role = 'member') {
+  const member = team?.roster.memberById.get(userId);
+  if (!member) throw new Refusal('not_a_member', 'You are not a member of this team.');
+  if (role === 'owner' && member.role !== 'owner')
+    throw new Refusal('forbidden', 'Only an owner can do that.');
+  return team;
+}

@@ -1,0 +1,45 @@
+import { invalid, MINUTE_MS } from '@shared-team-task/core';
+import { LRUCache } from 'lru-cache';
+import { Temporal } from 'temporal-polyfill';
+import { toIso } from './iso.js';
+
+// Temporal is slow, and a job pass asks it the same few questions for thousands of series.
+const answers = new LRUCache({
+  max: 20_000,
+  memoMethod: (_question, _stale, { context: work }) => work(),
+});
+const remembered = (question, work) => answers.memo(question, { context: work });
+
+function localTime(timezone, ms) {
+  const minute = Math.floor(ms / MINUTE_MS);
+  return remembered(`${timezone} ${minute}`, () => {
+    const local = Temporal.Instant.fromEpochMilliseconds(minute * MINUTE_MS).toZonedDateTimeISO(
+      timezone,
+    );
+    return { date: local.toPlainDate().toString(), offsetMinutes: local.offsetNanoseconds / 60e9 };
+  });
+}
+
+/** The `zone` that the rules take. A skipped time moves forward, and a repeated one is its first. */
+export const zoneNamed = (timezone) => ({
+  dateAt: (instant) => localTime(timezone, Date.parse(instant)).date,
+  instantAt: (date, time) =>
+    remembered(`${timezone} ${date} ${time}`, () =>
+      toIso(
+        Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timezone).epochMilliseconds,
+      ),
+    ),
+});
+
+export const utcOffsetMinutes = (timezone, ms) => localTime(timezone, ms).offsetMinutes;
+
+/** The zone's name in its proper letter case, or an `invalid` refusal. */
+export function knownTimezone(name) {
+  try {
+    return new Temporal.ZonedDateTime(0n, name).timeZoneId;
+  } catch {
+    throw invalid({
+      timezone: `There is no time zone “${name}”. Use a name such as Europe/Berlin.`,
+    });
+  }
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@shared-team-task/core';
+import { prepared, slotsFor } from '../db/prepared.js';
+import { saveSeries } from '../recurrence/store.js';
+import { saveHistory } from '../tasks/history.js';
+import { saveTask } from '../tasks/store.js';
+import { loadRoster, rosterOf, TEAM_STATE } from '../teams/roster.js';
+import { toIso } from '../time/iso.js';
+
+// An update that changes nothing takes the row lock on both engines.
+const lockRow = prepared((db, $) =>
+  db
+    .updateTable('teams')
+    .set((eb) => ({ seq: eb.ref('seq') }))
+    .where('id', '=', $.teamId)
+    .returning(TEAM_STATE),
+);
+
+const updateCounters = prepared((db, $) =>
+  db
+    .updateTable('teams')
+    .set(slotsFor(['seq', 'rosterSeq', 'rosterStamp', 'seriesSeq', 'unfinishedCount']))
+    .where('id', '=', $.id),
+);
+
+/** A locked team inside a write. Whatever changes through it gets the team's next `seq`. */
+class TeamWrite {
+  hasChanged = false;
+
+  constructor(write, state, roster) {
+    Object.assign(this, { write, state, roster, db: write.db, id: state.id });
+  }
+
+  /** Counts this write as a change to the team, and returns its number. */
+  nextSeq() {
+    if (!this.hasChanged) this.state.seq += 1;
+    this.hasChanged = true;
+    return this.state.seq;
+  }
+
+  /** The context in which the rules judge a change by `actorId`. */
+  context(actorId) {
+    return { actorId, now: toIso(this.write.now), team: this.roster.facts };
+  }
+
+  /** Call after changing the team's own fields, members, labels or invites. */
+  async rosterChanged() {
+    Object.assign(this.state, { rosterSeq: this.nextSeq(), rosterStamp: randomUUID() });
+    this.roster = await loadRoster(this.db, this.id);
+  }
+
+  /** How many tasks would be unfinished once an outcome's tasks replace `previousTasks`. */
+  unfinishedAfter({ tasks }, previousTasks) {
+    const wasOpen = new Set(
+      previousTasks.filter((task) => task.status === 'open').map((task) => task.id),
+    );
+    const growth = (task) => Number(task.status === 'open') - Number(wasOpen.has(task.id));
+    return tasks.reduce((count, task) => count + growth(task), this.state.unfinishedCount);
+  }
+
+  /** Whether an outcome would add to a team that is at its limit of unfinished tasks. */
+  wouldOverflow(outcome, previousTasks) {
+    const room = Math.max(LIMITS.unfinishedTasksPerTeam, this.state.unfinishedCount);
+    return this.unfinishedAfter(outcome, previousTasks) > room;
+  }
+
+  /** Stores an outcome of the rules. `previousTasks` are the stored tasks that they were given. */
+  async save(outcome, previousTasks = []) {
+    const { tasks, recurrence, events } = outcome;
+    if (tasks.length === 0 && !recurrence) return;
+    const stamp = { teamId: this.id, seq: this.nextSeq(), now: this.write.now };
+    this.state.unfinishedCount = this.unfinishedAfter(outcome, previousTasks);
+    for (const task of tasks) await saveTask(this.db, task, stamp);
+    if (recurrence) {
+      this.state.seriesSeq = stamp.seq;
+      await saveSeries(this.db, recurrence, stamp);
+    }
+    await saveHistory(this.db, events, stamp);
+    for (const event of events.filter(({ recipientIds }) => recipientIds.length > 0)) {
+      this.write.notices.push({ roster: this.roster, event });
+    }
+  }
+
+  saveCounters() {
+    return updateCounters(this.db, this.state);
+  }
+}
+
+export async function lockTeam(write, teamId) {
+  const [state] = await lockRow(write.db, { teamId });
+  return state ? new TeamWrite(write, state, await rosterOf(write.db, state)) : null;
+}
