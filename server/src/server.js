@@ -1,6 +1,7 @@
 import { openDatabase } from './db/database.js';
 import { createHub } from './feed/hub.js';
 import { createApp, registerRoutes } from './http/app.js';
+import { listen, reachableOrigin } from './http/listen.js';
 import { createPushSender } from './push/sender.js';
 import { teamAccess } from './teams/access.js';
 import { createTransact } from './writes/transact.js';
@@ -14,24 +15,25 @@ export async function startServer(settings, createSeams) {
   services.pushSender = createPushSender(services);
   services.transact = createTransact(services);
   services.teams = teamAccess(services);
-  services.publicUrl = () => settings.publicUrl ?? app.listeningOrigin;
+  services.publicUrl = () => settings.publicUrl ?? reachableOrigin(app);
 
   const routes = [];
   app.addHook('onRoute', ({ method, url, config }) =>
     routes.push({ method, url, access: config?.access }),
   );
   app.addHook('preClose', async () => hub.close());
-  app.addHook('onClose', () => database.close());
   try {
     await registerRoutes(app, services, settings);
-    await app.listen({ port: settings.port, host: settings.host });
+    await listen(app, settings);
   } catch (error) {
     await app.close();
+    await database.close();
     throw error;
   }
   database.listen({ onKeys: hub.wake, onGap: hub.wakeAll });
 
-  async function close() {
+  /** Answers held requests at once, and gives the others two seconds. */
+  async function stopServing() {
     // A connection whose held request has just been answered would otherwise stay open, idle.
     const sweeper = setInterval(() => app.server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => app.server.closeAllConnections(), 2000);
@@ -40,5 +42,6 @@ export async function startServer(settings, createSeams) {
     clearTimeout(deadline);
   }
 
-  return { url: app.listeningOrigin, routes, services, close };
+  const close = () => stopServing().then(() => database.close());
+  return { url: app.listeningOrigin, routes, services, stopServing, close };
 }

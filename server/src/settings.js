@@ -1,7 +1,8 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envSchema from 'env-schema';
+import ipaddr from 'ipaddr.js';
 
 const url = (schemes, example) => ({
   type: 'string',
@@ -9,8 +10,9 @@ const url = (schemes, example) => ({
   description: `an address such as ${example}`,
 });
 const WEB = 'https?';
+const FINGERPRINT = '[0-9A-Fa-f]{2}(:[0-9A-Fa-f]{2}){31}';
 
-const VARIABLES = {
+export const VARIABLES = {
   PORT: {
     type: 'integer',
     minimum: 0,
@@ -23,9 +25,18 @@ const VARIABLES = {
   DATABASE_URL: url('postgres|postgresql', 'postgres://user:password@host/database'),
   PUBLIC_URL: url(WEB, 'https://tasks.example.com'),
   SMTP_URL: url('smtps?', 'smtps://user:password@mail.example.com'),
-  MAIL_FROM: { type: 'string', default: 'Shared Team Task <tasks@localhost>' },
+  MAIL_FROM: {
+    type: 'string',
+    pattern: '\\S@\\S',
+    default: 'Shared Team Task <tasks@localhost>',
+    description: 'a sender such as Tasks <tasks@example.com>',
+  },
   PUSH_RELAY_URL: url(WEB, 'http://127.0.0.1:8088'),
-  TRUST_PROXY: { type: 'string', default: 'false' },
+  TRUST_PROXY: {
+    type: 'string',
+    default: 'false',
+    description: 'true, false, a number of proxies, or their addresses separated by commas',
+  },
   APP_STORE_URL: url(WEB, 'https://apps.apple.com/app/id123'),
   PLAY_STORE_URL: url(WEB, 'https://play.google.com/store/apps/details?id=com.example.tasks'),
   IOS_APP_ID: {
@@ -33,8 +44,16 @@ const VARIABLES = {
     pattern: '^\\w+\\.[\\w.-]+$',
     description: 'a team id and bundle id, such as ABCDE12345.com.example.tasks',
   },
-  ANDROID_PACKAGE: { type: 'string' },
-  ANDROID_CERT_SHA256: { type: 'string' },
+  ANDROID_PACKAGE: {
+    type: 'string',
+    pattern: '^\\w+(\\.\\w+)+$',
+    description: 'a package name such as com.example.tasks',
+  },
+  ANDROID_CERT_SHA256: {
+    type: 'string',
+    pattern: `^${FINGERPRINT}(,${FINGERPRINT})*$`,
+    description: 'SHA-256 fingerprints as keytool prints them (14:6D:E9:…), separated by commas',
+  },
 };
 
 const webBuild = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
@@ -60,18 +79,19 @@ function readVariables(environment) {
 /** Off; the one proxy in front; a number of proxies; or their addresses. */
 function trustedProxies(value) {
   if (/^(false|off|no|0)$/i.test(value)) return false;
-  const hops = /^(true|on|yes)$/i.test(value) ? 1 : Number(value);
-  return Number.isInteger(hops) ? (_address, hop) => hop < hops : value;
+  const hops = /^(true|on|yes)$/i.test(value) ? '1' : value;
+  if (/^\d+$/.test(hops)) return (_address, hop) => hop < Number(hops);
+  const addresses = value.split(',').map((each) => each.trim());
+  if (addresses.every((each) => ipaddr.isValid(each) || ipaddr.isValidCIDR(each))) return addresses;
+  throw badSetting('TRUST_PROXY');
 }
 
 export function readSettings(environment = process.env) {
   const variables = readVariables(environment);
-  const dataDir = resolve(variables.DATA_DIR);
-  if (!variables.DATABASE_URL) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return {
     port: variables.PORT,
     host: variables.HOST,
-    file: join(dataDir, 'shared-team-task.sqlite'),
+    file: resolve(variables.DATA_DIR, 'shared-team-task.sqlite'),
     databaseUrl: variables.DATABASE_URL,
     publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: variables.SMTP_URL,

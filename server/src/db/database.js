@@ -1,9 +1,11 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
 
 /**
- * Opens and migrates the database. All that differs between the engines is behind this interface:
+ * Opens the database as it is. All that differs between the engines is behind this interface:
  *
  * - `kysely`: for a single query
  * - `read(work)`: runs `work(trx)` on one snapshot
@@ -13,13 +15,36 @@ import { openSqlite } from './sqlite.js';
  * - `listen({ onKeys, onGap })`: `onGap` means that announcements may have been missed
  * - `isOutage(error)`: whether an error is the database's and may pass, not the request's
  */
-export async function openDatabase({ databaseUrl, file }) {
-  const database = databaseUrl ? await openPostgres(databaseUrl) : openSqlite(file);
+export async function connect({ databaseUrl, file }) {
   try {
-    await migrate(database.kysely);
+    if (databaseUrl) return await openPostgres(databaseUrl);
+    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+    return openSqlite(file);
+  } catch (cause) {
+    // By the setting's name, since the address holds a password.
+    const place = databaseUrl ? 'the database at DATABASE_URL' : `${file} in DATA_DIR`;
+    throw new Error(`${place} cannot be opened (${cause.message || cause.code}).`, { cause });
+  }
+}
+
+/** Opens the database and brings it to `format`, by default the latest. */
+export async function openDatabase(settings, format) {
+  const database = await connect(settings);
+  try {
+    await migrate(database.kysely, format);
   } catch (error) {
     await database.close();
     throw error;
   }
   return database;
+}
+
+/** Runs `work(database)` on a database that is being opened, and then closes it. */
+export async function closingAfter(opening, work) {
+  const database = await opening;
+  try {
+    return await work(database);
+  } finally {
+    await database.close();
+  }
 }

@@ -2,14 +2,24 @@ import { Migrator } from 'kysely';
 import * as initial from './migrations/001-initial.js';
 
 const MIGRATIONS = { '001-initial': initial };
+const LATEST = Object.keys(MIGRATIONS).at(-1);
 
-export async function migrate(db) {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
-  if (/previously executed migration .* is missing/.test(error?.message)) {
+/** The name of the last migration that ran, or undefined if the database is not ours or is new. */
+export async function formatOf(db) {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === 'kysely_migration')) return undefined;
+  const names = await db.selectFrom('kysely_migration').select('name').orderBy('name').execute();
+  if (names.some(({ name }) => !(name in MIGRATIONS))) {
     throw new Error(
-      'This database was written by a newer release. Upgrade Shared Team Task to open it.',
+      'this database was written by a newer release. Upgrade Shared Team Task to open it.',
     );
   }
+  return names.at(-1)?.name;
+}
+
+export async function migrate(db, format = LATEST) {
+  if ((await formatOf(db)) === format) return;
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateTo(format);
   if (error) throw error;
 }

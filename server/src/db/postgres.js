@@ -37,7 +37,15 @@ async function listenUntil(signal, connection, { onNotice, onGap }) {
 }
 
 export async function openPostgres(connectionString) {
-  const connection = { connectionString, types, keepAlive: true, connectionTimeoutMillis: 10_000 };
+  const connection = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // When the other machine vanishes, we notice, and PostgreSQL frees the teams that we had locked.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    idle_in_transaction_session_timeout: 30_000,
+  };
   const pool = new pg.Pool(connection)
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
@@ -71,9 +79,10 @@ export async function openPostgres(connectionString) {
       };
       listenUntil(closing.signal, connection, { onNotice, onGap });
     },
-    // Classes 08 connection, 40 rollback, 53 resources, 57 shutdown and 58 I/O; then Node's and pg's own.
+    // Classes 08 connection, 40 rollback, 53 resources, 57 shutdown and 58 I/O; a read-only standby;
+    // an abandoned transaction; then the system's errors and pg's own.
     isOutage: (error) =>
-      /^(08|40|53|57|58|25006|E[A-Z_]+$)/.test(error.code) ||
+      /^(08|40|53|57|58|25006|25P03|E(?!RR_)[A-Z_]+$)/.test(error.code) ||
       /Connection terminated|not queryable|timeout exceeded when trying to connect/.test(
         error.message,
       ),

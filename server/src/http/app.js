@@ -8,12 +8,17 @@ import { linkRoutes } from '../invites/link-routes.js';
 import { api } from './api.js';
 import { BODY_LIMIT_KB, errorHandler, noSuchRoute } from './errors.js';
 
+// The other properties of a database error can hold the values of a row.
+const withoutDetails = ({ name, code, stack }) => ({ type: name, code, stack });
+
 export const createApp = (database, { trustProxy, logLevel }) =>
   Fastify({
     bodyLimit: BODY_LIMIT_KB * 1024,
     trustProxy,
     // Above "info", so requests are never logged: their addresses can hold invite codes.
-    logger: { level: logLevel },
+    logger: { level: logLevel, stream: process.stderr, serializers: { err: withoutDetails } },
+    // For a request to arrive; holding its reply does not count.
+    requestTimeout: 30_000,
     exposeHeadRoutes: false,
     return503OnClosing: false,
     frameworkErrors: errorHandler(database),

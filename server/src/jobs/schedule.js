@@ -17,12 +17,24 @@ export async function runEveryJob(services) {
   await services.pushSender.idle();
 }
 
-/** Runs every job now, and then on its schedule. Returns the function that stops them. */
+/**
+ * Runs every job now, and then on its schedule. Returns the function that stops them, which
+ * resolves once the passes under way have ended.
+ */
 export function scheduleJobs(services) {
-  const logError = (error) => services.log.error(error);
-  runEveryJob(services).catch(logError);
-  const crons = JOBS.map(
-    ([pattern, job]) => new Cron(pattern, { protect: true, catch: logError }, () => job(services)),
-  );
-  return () => crons.forEach((cron) => cron.stop());
+  const underWay = new Set();
+  function run(job) {
+    const pass = job(services)
+      .catch((error) => services.log.error(error))
+      .finally(() => underWay.delete(pass));
+    underWay.add(pass);
+    return pass;
+  }
+
+  run(runEveryJob);
+  const crons = JOBS.map(([pattern, job]) => new Cron(pattern, { protect: true }, () => run(job)));
+  return () => {
+    crons.forEach((cron) => cron.stop());
+    return Promise.all(underWay);
+  };
 }

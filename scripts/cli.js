@@ -1,0 +1,4 @@
+import { installPackages } from './checkout.js';
+
+installPackages();
+await import('../server/src/cli.js');

@@ -1,0 +1,37 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { backUp } from './backup/back-up.js';
+import { restore } from './backup/restore.js';
+import { exitWith } from './exit.js';
+import { readSettings } from './settings.js';
+
+const USAGE = `Usage:
+  shared-team-task                 serve the API and the web app
+  shared-team-task backup [file]   copy the database into a new file
+  shared-team-task restore <file>  replace the database with a backup
+
+Settings are environment variables, such as PORT, HOST, DATA_DIR and DATABASE_URL.`;
+
+async function backUpCommand(file) {
+  console.log(`Backed up to ${await backUp(readSettings(), file)}`);
+}
+
+async function restoreCommand(file) {
+  const { replacedDataFile } = await restore(readSettings(), file);
+  console.log(`Restored from ${file}`);
+  if (replacedDataFile) console.log(`The data that it replaced is in ${replacedDataFile}`);
+}
+
+const { positionals, values } = parseArgs({ strict: false });
+const [command, file, ...extra] = positionals;
+const isWellFormed = extra.length === 0 && Object.keys(values).length === 0;
+
+if (isWellFormed && !command) await import('./main.js');
+else if (isWellFormed && command === 'backup')
+  await backUpCommand(file).catch(exitWith('Cannot back up'));
+else if (isWellFormed && command === 'restore' && file)
+  await restoreCommand(file).catch(exitWith('Cannot restore'));
+else {
+  console.log(USAGE);
+  process.exitCode = values.help || values.h ? 0 : 2;
+}
