@@ -12,7 +12,7 @@ import { reschedule } from './series/reschedule.js';
 import { occurrenceTask } from './series/schedule.js';
 import { actOnSeries } from './series/series-actions.js';
 import { actOnTask, createTask, editTask } from './tasks/task-actions.js';
-import { fieldsOfTask } from './tasks/task.js';
+import { assigneeIdsOf } from './tasks/task.js';
 
 const outcomeOf = (before, { task, events }) => ({ tasks: task === before ? [] : [task], events });
 
@@ -45,8 +45,14 @@ export function applyAction(records, action, context) {
 export const followTeamCalendar = (records, context, teamBefore) =>
   reschedule(records, context, (series) => series, teamBefore);
 
-/** Clears from a task the people and labels that have left the team. Only the owners hear of it. */
-export function pruneTask(task, context) {
-  const outcome = outcomeOf(task, editTask(task, fieldsOfTask(task), context));
+/** Clears from a task one person or label that has left the team. Only the owners hear of it. */
+export function pruneTask(task, goneId, context) {
+  const unlessGone = (id) => (id === goneId ? null : id);
+  const fields = {
+    categoryId: unlessGone(task.categoryId),
+    locationId: unlessGone(task.locationId),
+    assigneeIds: assigneeIdsOf(task).filter(unlessGone),
+  };
+  const outcome = outcomeOf(task, editTask(task, fields, context));
   return { ...outcome, events: outcome.events.filter((event) => event.type !== 'edited') };
 }

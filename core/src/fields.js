@@ -35,10 +35,13 @@ export const changedKeys = (current, next) =>
 
 export const pick = (source, keys) => Object.fromEntries(keys.map((key) => [key, source[key]]));
 
-/** Refuses an edit when someone else has since given one of its fields a third value. */
-export function refuseConflict(current, fields = {}, was = {}) {
-  const clash = changedKeys(current, fields).some((key) => !isSame(key, current[key], was[key]));
-  if (clash)
+/**
+ * Refuses an edit when someone else has since given one of its fields a third value. Losing a person
+ * or a label that left the team is no such change.
+ */
+export function refuseConflict(current, { fields, was = {} }, team) {
+  const [now, wanted, old] = [current, fields, was].map((each) => fitToTeam(each, team));
+  if (changedKeys(now, wanted).some((key) => !isSame(key, now[key], old[key])))
     throw new Refusal('edit_conflict', 'Someone else changed this first, so their version stays.');
 }
 

@@ -31,7 +31,7 @@ const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g')
 
 /** The form in which titles and searches are compared: no letter case, accents or extra spaces. */
 export const foldForSearch = (text) =>
-  text
+  withoutInvisible(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
@@ -46,7 +46,7 @@ export const cleanSignInCode = withoutSeparators;
 
 /** Takes a code in any letter case, with spaces or hyphens, or a pasted link that holds one. */
 export function cleanInviteCode(text) {
-  const linked = new RegExp(`[?&]code=([a-z0-9]{${LIMITS.inviteCodeLength}})\\b`, 'i').exec(text);
+  const linked = /[?&]code=([a-z0-9-]+)/i.exec(withoutInvisible(text));
   return withoutSeparators(linked ? linked[1] : text).toUpperCase();
 }
 
@@ -60,20 +60,39 @@ export function cleanEmail(text) {
     .toLowerCase();
 }
 
-export const isEmail = (address) =>
-  address.length <= LIMITS.emailLength &&
-  !hasBrokenCharacters(address) &&
-  /^[^\s@<>()[\]\\,;:"]+@([^\s@<>()[\]\\,;:".]+\.)+[^\s@<>()[\]\\,;:".]{2,}$/.test(address);
+const LOCAL_PART = /^[\w!#$%&'*+/=?^`{|}~\u00C0-\uFFFF-]+$/;
+const DOMAIN = /^([a-z\d\u00C0-\uFFFF-]+\.)+[a-z\d\u00C0-\uFFFF-]{2,}$/;
+// Spaces, curled quotes and the like, among the letters beyond ASCII that the two above let in.
+const PUNCTUATION = /[\s\u2000-\u206F\u3000-\u3003\uFF00-\uFF20\uFFFD]/;
+
+export function isEmail(address) {
+  const [local, domain = '', ...more] = address.split('@');
+  return (
+    address.length <= LIMITS.emailLength &&
+    more.length === 0 &&
+    !PUNCTUATION.test(address) &&
+    local.split('.').every((part) => LOCAL_PART.test(part)) &&
+    DOMAIN.test(domain)
+  );
+}
+
+/** The addresses in one entry of a list, without the name beside them or the sentence around them. */
+function addressesIn(entry) {
+  const words = entry
+    .replace(/(^|>)[^<>@]*</g, ' ')
+    .split(/[\s<>()[\]"“”]+/)
+    .map((word) => word.replace(/^['‘]+|['’.]+$/g, ''));
+  // A word with a dot inside is an address that has lost its @ rather than a name.
+  const addresses = words.filter((word) => /@|\w\.[a-z]{2}/.test(word));
+  return addresses.length > 0 ? addresses : [entry];
+}
 
 /** Splits a pasted list into clean entries, each once. Entries that are no address stay, to be named. */
 export function splitEmails(text) {
-  const entries = text
-    .replace(/"[^"@\n]*"/g, ' ')
-    .split(/[,;\r\n\t]/)
-    .flatMap((entry) => {
-      const addresses = entry.split(/[\s<>()"]+/).filter((word) => word.includes('@'));
-      return addresses.length > 0 ? addresses.map((word) => word.replace(/\.$/, '')) : [entry];
-    })
+  const entries = withoutInvisible(text)
+    .replace(/["“][^"“”@\n]*["”](?=\s*<)/g, ' ')
+    .split(/[,;，；\r\n\u2028\u2029]/)
+    .flatMap(addressesIn)
     .map(cleanEmail)
     .filter(Boolean);
   return [...new Set(entries)];
@@ -84,6 +103,6 @@ const LIST_MARKER = /^\s*(?:[-*•–]\s+|•|\d{1,2}[.)]\s+)?(?:\[[ xX]?\]\s*|[
 /** Splits a pasted checklist into steps, without its bullets, numbers and boxes. */
 export const splitSteps = (text) =>
   text
-    .split(/[\r\n\u2028\u2029]+/)
-    .map((line) => cleanText(line.replace(LIST_MARKER, '')))
+    .split(/[\r\n\v\u2028\u2029]+/)
+    .map((line) => cleanText(line.replace(LIST_MARKER, '').replace(/\s+/g, ' ')))
     .filter((line) => !isBlank(line));

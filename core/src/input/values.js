@@ -33,9 +33,9 @@ export const needed = (schema) => schema.defined(({ label }) => `${label} is mis
 
 export const text = (label, { min = 1, max }) =>
   checkedString(label, cleanText, (value) => {
-    const length = isBlank(value) ? 0 : codePointCount(value);
+    const length = codePointCount(value);
     if (length > max) return `${label} can have at most ${max} characters; this has ${length}.`;
-    if (length >= min) return null;
+    if ((isBlank(value) ? 0 : length) >= min) return null;
     return min === 1 ? `${label} cannot be empty.` : `${label} needs at least ${min} characters.`;
   });
 

@@ -8,12 +8,13 @@ import { runDueOccurrences } from './run-due.js';
 import {
   dueAtOn,
   firstRunFrom,
+  leadingCount,
   movedOn,
   nextOccurrence,
   occurrencesWhile,
   occurrenceTask,
   runsOn,
-  turnAfter,
+  turned,
   withUpcoming,
 } from './schedule.js';
 
@@ -27,12 +28,7 @@ function rewound(series, earlyTasks) {
   const turnsUsed = series.earlyDates.filter(
     (early) => date <= early && early <= series.lastDate,
   ).length;
-  return {
-    ...series,
-    nextDate: date,
-    lastDate: addDays(date, -1),
-    nextTurnId: turnAfter(series, -turnsUsed),
-  };
+  return { ...turned(series, -turnsUsed), nextDate: date, lastDate: addDays(date, -1) };
 }
 
 /** Points the series at its first time after now. `overtaken` are pending dates whose new time has passed. */
@@ -56,6 +52,18 @@ function aimed(series, pending, { team, now }) {
   );
   while (hasPassed(date)) date = firstRunFrom(next, team, addDays(date, 1));
   return { series: { ...next, nextDate: date }, overtaken };
+}
+
+/**
+ * Aims the altered series so that whoever was next still is. Dates ahead of theirs that were finished
+ * early or skipped have had their turn, whether or not they still run.
+ */
+function aimedKeepingTurn(altered, pending, settledDates, context) {
+  const { series, overtaken } = aimed(altered, pending, context);
+  const firstOpen = overtaken.findIndex(({ date }) => !settledDates.includes(date));
+  const settled =
+    firstOpen < 0 ? overtaken.length + leadingCount(series, context.team, settledDates) : firstOpen;
+  return aimed(turned(altered, -settled), pending, context);
 }
 
 const withdraw = (task, context) => ({
@@ -95,7 +103,11 @@ export function reschedule(records, context, alter, teamBefore = context.team) {
   const inReach = ({ date }) => date <= horizon;
   const before = rewound(caughtUp, earlyTasks);
   const pending = occurrencesWhile(before, teamBefore, inReach);
-  const { series, overtaken } = aimed(alter(before), pending, context);
+  const settledDates = before.earlyDates.filter(
+    (date) => !earlyTasks.some((task) => task.occurrenceDate === date),
+  );
+  const altered = alter(turned(before, leadingCount(before, teamBefore, settledDates)));
+  const { series, overtaken } = aimedKeepingTurn(altered, pending, settledDates, context);
   const planned = [...overtaken, ...occurrencesWhile(series, team, inReach)];
 
   const created = overtaken

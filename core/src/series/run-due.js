@@ -43,6 +43,6 @@ export function runDueOccurrences({ recurrence, seriesTasks = [] }, { team, now 
       },
       team,
     ),
-    events: replaced.map((task) => eventAbout(task, 'missed', { actorId: null })),
+    events: replaced.map((task) => eventAbout(task, 'missed', { actorId: null, team })),
   };
 }

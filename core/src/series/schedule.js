@@ -3,7 +3,7 @@ import { addDays, weekdayOf } from '../days.js';
 import { LIMITS } from '../limits.js';
 import { newTask } from '../tasks/task.js';
 
-export const occurrenceId = (recurrenceId, date) => `${recurrenceId}_${date}`;
+const occurrenceId = (recurrenceId, date) => `${recurrenceId}_${date}`;
 
 /** The series that a task id belongs to, or null for a one-off task. */
 export const seriesIdOf = (taskId) => /^(.+)_\d{4}-\d\d-\d\d$/.exec(taskId)?.[1] ?? null;
@@ -33,6 +33,8 @@ export function turnAfter({ template: { assigneeIds }, takeTurns, nextTurnId }, 
   return assigneeIds[(((assigneeIds.indexOf(nextTurnId) + steps) % count) + count) % count];
 }
 
+export const turned = (series, steps) => ({ ...series, nextTurnId: turnAfter(series, steps) });
+
 export const nextOccurrence = (series, team) => ({
   taskId: occurrenceId(series.id, series.nextDate),
   date: series.nextDate,
@@ -42,10 +44,9 @@ export const nextOccurrence = (series, team) => ({
 
 /** The series once its next date has used its turn. */
 export const movedOn = (series, team) => ({
-  ...series,
+  ...turned(series, 1),
   lastDate: series.nextDate,
   nextDate: firstRunFrom(series, team, addDays(series.nextDate, 1)),
-  nextTurnId: turnAfter(series, 1),
 });
 
 /** The occurrences from the next one on, for as long as `wanted(occurrence, index)` holds. */
@@ -58,6 +59,10 @@ export function occurrencesWhile(series, team, wanted) {
   }
   return occurrences;
 }
+
+/** How many of the next occurrences, in a row, fall on `dates`. */
+export const leadingCount = (series, team, dates) =>
+  occurrencesWhile(series, team, ({ date }) => dates.includes(date)).length;
 
 /** Fills in the fields that follow from the others: `nextRunAt` and `upcoming`. */
 export function withUpcoming(series, team) {

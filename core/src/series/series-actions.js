@@ -11,7 +11,7 @@ import {
 import { invalid, Refusal } from '../refusal.js';
 import { refuseUnlessOwner } from '../tasks/permissions.js';
 import { reschedule } from './reschedule.js';
-import { turnAfter, withUpcoming } from './schedule.js';
+import { leadingCount, turnAfter, turned, withUpcoming } from './schedule.js';
 
 const SCHEDULE_DEFAULTS = {
   weekdays: [],
@@ -81,8 +81,8 @@ const HANDLERS = {
     const { recurrence } = records;
     const { template = {}, ...schedule } = fields;
     if (baseUpdatedAt !== recurrence.updatedAt) {
-      refuseConflict(recurrence.template, fitToTeam(template, context.team), was.template);
-      refuseConflict(recurrence, schedule, was);
+      refuseConflict(recurrence.template, { fields: template, was: was.template }, context.team);
+      refuseConflict(recurrence, { fields: schedule, was }, context.team);
     }
     // Turns that were on already just end when fewer than two people are left.
     refuseFaults({
@@ -155,13 +155,14 @@ export function pauseAtTaskLimit(recurrence, { team, now }) {
   return {
     tasks: [],
     recurrence: withUpcoming(paused, team),
-    events: [eventAbout(paused, 'limitPaused', { actorId: null }, { to: team.ownerIds })],
+    events: [eventAbout(paused, 'limitPaused', { actorId: null, team }, { to: team.ownerIds })],
   };
 }
 
 /** Clears from a template the people and labels that have left the team. */
 export function pruneSeries(recurrence, context) {
-  const pruned = withSeriesFields(recurrence, {}, context.team);
+  const taken = leadingCount(recurrence, context.team, recurrence.earlyDates);
+  const pruned = turned(withSeriesFields(turned(recurrence, taken), {}, context.team), -taken);
   if (changedKeys(recurrence.template, pruned.template).length === 0) return NO_CHANGE;
   return {
     tasks: [],

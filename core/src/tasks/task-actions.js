@@ -17,7 +17,7 @@ import {
 const unchanged = (task) => ({ task, events: [] });
 
 /** Stamps a change, and returns a task that has lost its last holder to the unclaimed ones. */
-export function settle(before, task, events, context) {
+function settle(before, task, events, context) {
   const stamped = { ...task, updatedAt: laterStamp(before.updatedAt, context.now) };
   if (task.status === 'done' || isUnclaimed(before) || holderIdsOf(task).length > 0) {
     return { task: stamped, events };
@@ -42,15 +42,15 @@ function withMyState(task, { actorId, now }, state, extra) {
   return { assignMode: 'named', assignments };
 }
 
-export function editTask(task, fields, context) {
+export function editTask(task, wanted, context) {
   const current = fieldsOfTask(task);
-  const wanted = fitToTeam(fields, context.team);
   const keys = changedKeys(current, wanted);
   if (keys.length === 0) return unchanged(task);
   const next = withFields(task, pick(wanted, keys), context.now);
   const events = editEvents(next, context, {
-    before: holderIdsOf(task),
-    after: holderIdsOf(next),
+    before: current.assigneeIds,
+    after: assigneeIdsOf(next),
+    holderIds: holderIdsOf(task),
     keys,
   });
   return settle(task, next, events, context);
@@ -59,9 +59,9 @@ export function editTask(task, fields, context) {
 const HANDLERS = {
   'task.edit'(task, { baseUpdatedAt, fields, was }, context) {
     if (baseUpdatedAt !== task.updatedAt) {
-      refuseConflict(fieldsOfTask(task), fitToTeam(fields, context.team), was);
+      refuseConflict(fieldsOfTask(task), { fields, was }, context.team);
     }
-    return editTask(task, fields, context);
+    return editTask(task, fitToTeam(fields, context.team), context);
   },
 
   'task.accept'(task, _action, context) {
@@ -133,11 +133,8 @@ const HANDLERS = {
       ? { doneBy: context.actorId, doneAt: context.now }
       : { doneBy: null, doneAt: null };
     const steps = task.steps.map((each) => (each === step ? { ...step, ...tick } : each));
-    const watchers = [...holderIdsOf(task), task.createdBy].filter((id) =>
-      context.team.memberIds.has(id),
-    );
     return change(task, { steps }, context, done ? 'stepDone' : 'stepUndone', {
-      to: done ? watchers : [],
+      to: done ? [...holderIdsOf(task), task.createdBy] : [],
       detail: { step: step.text },
     });
   },

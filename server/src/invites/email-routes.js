@@ -35,6 +35,8 @@ const pendingInvites = (db, teamId, now) =>
     .orderBy('email')
     .execute();
 
+const hasMemberAt = ({ members }, address) => members.some(({ email }) => email === address);
+
 const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
 function inviteMail({ email, code }, { inviter, teamName, publicUrl }) {
@@ -84,7 +86,7 @@ export function emailInviteRoutes(app, { teams, transact, clock, mailer, publicU
         const addresses = inviteAddresses(
           parse(requestSchemas.emailInvites, request.body).emails.join('\n'),
         );
-        const isMember = (address) => team.roster.members.some(({ email }) => email === address);
+        const isMember = (address) => hasMemberAt(team.roster, address);
         const outsiders = addresses.filter((address) => !isMember(address));
         return {
           invites: await prepareInvites(team, outsiders, userId),
@@ -126,9 +128,13 @@ export function emailInviteRoutes(app, { teams, transact, clock, mailer, publicU
   });
 
   app.get('/teams/:teamId/invites', (request) =>
-    teams.reading(request, 'owner', async (db) => ({
-      invites: (await pendingInvites(db, request.params.teamId, clock.now())).map(inviteRecord),
-    })),
+    teams.reading(request, 'owner', async (db, { roster }) => {
+      const invites = await pendingInvites(db, roster.team.id, clock.now());
+      // A member can gain an invited address without using its invite.
+      return {
+        invites: invites.filter(({ email }) => !hasMemberAt(roster, email)).map(inviteRecord),
+      };
+    }),
   );
 
   app.delete('/teams/:teamId/invites/:id', (request) =>

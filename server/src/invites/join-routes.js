@@ -12,7 +12,6 @@ import { startSession } from '../auth/sessions.js';
 import { preparedUpsert } from '../db/prepared.js';
 import { createUser, findUser, findUserByEmail, updateUser, userRecord } from '../people/users.js';
 import { addMember } from '../teams/membership.js';
-import { readTeam } from '../teams/roster.js';
 import { knownTimezone } from '../time/zones.js';
 import { findInvite, isUsable, refuseUnusable, updateInvite } from './store.js';
 
@@ -133,11 +132,11 @@ export function joinRoutes(app, { transact }) {
   app.post('/join/preview', { config: { access: 'public' } }, (request) => {
     const { code } = parse(requestSchemas.joinPreview, request.body);
     return transact((write) =>
-      withInvite(write, request, code, async (invite) => {
+      withInvite(write, request, code, async (found) => {
+        const { team, invite } = await lockInvite(write, found);
         refuseUnusable(invite, write.now);
-        const { roster } = await readTeam(write.db, invite.teamId);
         return {
-          teamName: roster.team.name,
+          teamName: team.roster.team.name,
           hasAccount: Boolean(await findUserByEmail(write.db, invite.email)),
         };
       }),

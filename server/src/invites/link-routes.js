@@ -64,7 +64,7 @@ export function linkRoutes(app, settings) {
         target: {
           namespace: 'android_app',
           package_name: settings.androidPackage,
-          sha256_cert_fingerprints: settings.androidCertSha256.split(','),
+          sha256_cert_fingerprints: settings.androidCertSha256.split(/[\s,]+/),
         },
       },
     ]);

@@ -64,6 +64,9 @@ export const findInvite = (db, match) =>
 export const updateInvite = (db, id, changes) =>
   db.updateTable('invites').set(changes).where('id', '=', id).execute();
 
+export const deleteInvitesTo = (db, email) =>
+  db.deleteFrom('invites').where('email', '=', email).execute();
+
 /** The where-clause of invites that still let someone in. */
 export const isUsable = (now) => (eb) =>
   eb.and([eb('revokedAt', 'is', null), eb('expiresAt', '>', now), eb('usesLeft', '>', 0)]);
@@ -87,3 +90,15 @@ export const invitesAwaiting = (db, email, now) =>
     .where(isUsable(now))
     .orderBy('expiresAt')
     .execute();
+
+/** The accounts whose Home shows an invite to this team. */
+export const inviteeIdsOf = async (db, teamId, now) =>
+  (
+    await db
+      .selectFrom('invites')
+      .innerJoin('users', 'users.email', 'invites.email')
+      .select('users.id')
+      .where('teamId', '=', teamId)
+      .where(isUsable(now))
+      .execute()
+  ).map((user) => user.id);

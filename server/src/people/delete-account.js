@@ -1,6 +1,7 @@
 import { joinWords, Refusal } from '@shared-team-task/core';
+import { deleteInvitesTo } from '../invites/store.js';
 import { isLastOwner, pruneTasks, removeMember, teamIdsOf } from '../teams/membership.js';
-import { findUser, openTeams } from './users.js';
+import { findUser, lockPersonAndTeams } from './users.js';
 
 const EVERY_STATUS = ['open', 'done', 'missed', 'withdrawn', 'deleted'];
 
@@ -39,10 +40,7 @@ async function eraseReasons({ db, id: teamId, roster }, userId) {
 export async function deleteAccount(write, userId) {
   const { db } = write;
   const formerTeamIds = await teamIdsOf(db, userId, 'formerMemberships');
-  await openTeams(write, [...formerTeamIds, ...(await teamIdsOf(db, userId))]);
-  // Lock the person, then look again: they may have joined a team a moment ago.
-  await db.updateTable('users').set({ lastTeamId: null }).where('id', '=', userId).execute();
-  const teams = await openTeams(write, [...formerTeamIds, ...(await teamIdsOf(db, userId))]);
+  const teams = await lockPersonAndTeams(write, userId, formerTeamIds);
 
   const ownedAlone = teams
     .filter((team) => isLastOwner(team, userId))
@@ -57,11 +55,11 @@ export async function deleteAccount(write, userId) {
 
   const { email } = await findUser(db, userId);
   for (const team of teams) {
-    if (team.roster.memberById.has(userId)) await removeMember(team, userId, null);
-    await pruneTasks(team, { id: userId, actorId: null, statuses: EVERY_STATUS });
+    if (team.roster.memberById.has(userId)) await removeMember(team, userId);
+    await pruneTasks(team, userId, EVERY_STATUS);
     await eraseReasons(team, userId);
   }
-  await db.deleteFrom('invites').where('email', '=', email).execute();
+  await deleteInvitesTo(db, email);
   await db.deleteFrom('users').where('id', '=', userId).execute();
   write.touchedUserIds.add(userId);
   return {};

@@ -1,9 +1,9 @@
 import { parse, Refusal, requestSchemas } from '@shared-team-task/core';
 import { mailCode, redeemCode } from '../auth/mailed-codes.js';
 import { countUnread } from '../inbox/routes.js';
-import { invitesAwaiting } from '../invites/store.js';
+import { deleteInvitesTo, invitesAwaiting } from '../invites/store.js';
 import { nextDigestAt } from '../reminders/digest-time.js';
-import { readTeam, requireRole, teamRecord } from '../teams/roster.js';
+import { requireRole, teamRecord } from '../teams/roster.js';
 import { toIso } from '../time/iso.js';
 import { knownTimezone } from '../time/zones.js';
 import { deleteAccount } from './delete-account.js';
@@ -40,7 +40,7 @@ async function changeProfile(write, userId, { digestOn, timezone, ...plain }) {
   const changes = { ...plain };
   if (digestOn !== undefined) changes.digestOn = Number(digestOn);
   if (timezone) changes.timezone = knownTimezone(timezone);
-  if (changes.lastTeamId) requireRole(await readTeam(write.db, changes.lastTeamId), userId);
+  if (changes.lastTeamId) requireRole(await write.openTeam(changes.lastTeamId), userId);
   const user = await findUser(write.db, userId);
   if (
     ['digestOn', 'digestTime', 'timezone'].some(
@@ -92,6 +92,9 @@ export function peopleRoutes(app, services) {
           'That address has an account already. Use another, or sign in with it.',
         );
       }
+      if (holder) return null;
+      // Account deletion would no longer find what was sent to an earlier address.
+      await deleteInvitesTo(write.db, (await findUser(write.db, session.userId)).email);
       return updateUser(write, session.userId, { email });
     });
     return readProfile(session);

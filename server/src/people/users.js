@@ -46,17 +46,28 @@ export function createUser({ db, now }, profile) {
     .executeTakeFirst();
 }
 
-/** Locks the teams with these ids, in id order, and gives those that exist. */
-export async function openTeams(write, teamIds) {
-  const teams = [];
-  for (const teamId of [...new Set(teamIds)].sort()) teams.push(await write.openTeam(teamId));
-  return teams.filter(Boolean);
+/** Locks a person, their teams and those with `otherTeamIds`, and gives the teams that exist. */
+export async function lockPersonAndTeams(write, userId, otherTeamIds = []) {
+  async function openTeams() {
+    const teamIds = new Set([...otherTeamIds, ...(await teamIdsOf(write.db, userId))]);
+    const teams = [];
+    for (const teamId of [...teamIds].sort()) teams.push(await write.openTeam(teamId));
+    return teams.filter(Boolean);
+  }
+  // Teams first, as every write does. Then look again: they may have joined one in between.
+  await openTeams();
+  await write.db
+    .updateTable('users')
+    .set((eb) => ({ version: eb.ref('version') }))
+    .where('id', '=', userId)
+    .execute();
+  return openTeams();
 }
 
 /** Changes a person. A new name or address also reaches the rosters of their teams. */
 export async function updateUser(write, userId, changes) {
   const showsInRosters = 'displayName' in changes || 'email' in changes;
-  const teams = await openTeams(write, showsInRosters ? await teamIdsOf(write.db, userId) : []);
+  const teams = showsInRosters ? await lockPersonAndTeams(write, userId) : [];
   await write.db.updateTable('users').set(changes).where('id', '=', userId).execute();
   for (const team of teams) await updateMember(team, userId, {});
   write.touchedUserIds.add(userId);

@@ -70,12 +70,7 @@ function routesFor(app, teams, kind, singular) {
         .where('teamId', '=', team.id)
         .where('id', '=', id)
         .execute();
-      await clearRemoved(team, {
-        kind,
-        id,
-        actorId: request.session.userId,
-        statuses: ['open', 'done', 'missed'],
-      });
+      await clearRemoved(team, { kind, id, statuses: ['open', 'done', 'missed'] });
       return {};
     }),
   );

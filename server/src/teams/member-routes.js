@@ -34,7 +34,7 @@ export function memberRoutes(app, { teams }) {
     return teams.writing(request, isLeaving ? 'member' : 'owner', async (team) => {
       requireMember(team, params.userId);
       protectLastOwner(team, params.userId);
-      await removeMember(team, params.userId, isLeaving ? null : session.userId);
+      await removeMember(team, params.userId);
       return {};
     });
   });

@@ -37,28 +37,29 @@ export async function addMember(team, userId, role) {
 }
 
 /** Marks a member or label as removed, once its row is gone, and clears it from tasks and templates. */
-export async function clearRemoved(team, { kind, id, actorId, statuses }) {
+export async function clearRemoved(team, { kind, id, statuses }) {
   await team.db
     .insertInto('removals')
     .values({ teamId: team.id, kind, id, seq: team.nextSeq(), removedAt: team.write.now })
     .execute();
   await team.rosterChanged();
-  const context = team.context(actorId);
+  // No actor, so the owner who removed someone is also told which tasks that left with nobody.
+  const context = team.context(null);
   for (const series of await allSeries(team.db, team.id))
     await team.save(pruneSeries(series, context));
-  await pruneTasks(team, { id, actorId, statuses });
+  await pruneTasks(team, id, statuses);
 }
 
-export async function pruneTasks(team, { id, actorId, statuses }) {
+export async function pruneTasks(team, id, statuses) {
   for (const task of await tasksMentioning(team.db, { teamId: team.id, id, statuses })) {
-    await team.save(pruneTask(task, team.context(actorId)), [task]);
+    await team.save(pruneTask(task, id, team.context(null)), [task]);
   }
 }
 
 export const isLastOwner = ({ roster }, userId) =>
   roster.facts.ownerIds.length === 1 && roster.facts.ownerIds[0] === userId;
 
-export async function removeMember(team, userId, actorId) {
+export async function removeMember(team, userId) {
   const { db, id: teamId } = team;
   const { email } = team.roster.memberById.get(userId);
   await db
@@ -86,7 +87,7 @@ export async function removeMember(team, userId, actorId) {
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   // Done tasks keep their assignees: they are the record of who did the work.
-  await clearRemoved(team, { kind: 'members', id: userId, actorId, statuses: ['open'] });
+  await clearRemoved(team, { kind: 'members', id: userId, statuses: ['open'] });
   team.write.touchedUserIds.add(userId);
 }
 

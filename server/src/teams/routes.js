@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { followTeamCalendar, invalid, parse, requestSchemas } from '@shared-team-task/core';
 import { newEpoch } from '../feed/cursor.js';
+import { inviteeIdsOf } from '../invites/store.js';
 import { allSeries } from '../recurrence/store.js';
 import { openTasksOfSeries } from '../tasks/store.js';
 import { knownTimezone } from '../time/zones.js';
 import { addMember, viewJson } from './membership.js';
 
-const touchMembers = (team) =>
-  team.roster.members.forEach(({ userId }) => team.write.touchedUserIds.add(userId));
+/** A team's name is part of the own data of its members, and of the people it has invited. */
+async function touchEveryone({ db, id, roster, write }) {
+  const userIds = [...roster.memberById.keys(), ...(await inviteeIdsOf(db, id, write.now))];
+  for (const userId of userIds) write.touchedUserIds.add(userId);
+}
 
 function changedTeam(team, changes) {
   const { name, timezone, closedFrom, closedUntil } = { ...team, ...changes };
@@ -71,7 +75,7 @@ export function teamRoutes(app, { transact, teams }) {
       ) {
         await moveSeries(team, request.session.userId, before.facts);
       }
-      touchMembers(team);
+      await touchEveryone(team);
       return { team: team.roster.team };
     }),
   );
@@ -79,6 +83,7 @@ export function teamRoutes(app, { transact, teams }) {
   app.delete('/teams/:teamId', (request) =>
     teams.writing(request, 'owner', async (team) => {
       const userIds = [...team.roster.memberById.keys()];
+      await touchEveryone(team);
       await team.db.deleteFrom('teams').where('id', '=', team.id).execute();
       await team.db
         .updateTable('users')
@@ -87,7 +92,6 @@ export function teamRoutes(app, { transact, teams }) {
         .where('lastTeamId', '=', team.id)
         .execute();
       team.nextSeq();
-      touchMembers(team);
       return {};
     }),
   );

@@ -1,0 +1,148 @@
+// One team's records in memory, changed only through the rules, as the server and the app keep them.
+import { randomUUID } from 'node:crypto';
+import {
+  applyAction,
+  fixedOffsetZone,
+  followTeamCalendar,
+  parseAction,
+  pruneSeries,
+  pruneTask,
+  Refusal,
+  runDueOccurrences,
+  teamFacts,
+} from '../../src/index.js';
+
+export const OWNERS = ['mara', 'omar'];
+export const MEMBERS = ['ana', 'ben', 'cleo'];
+export const SEED = 20270104;
+
+export const stepsNamed = (...texts) => texts.map((text) => ({ id: text, text }));
+
+function deepFrozen(value) {
+  if (value && typeof value === 'object') Object.values(Object.freeze(value)).forEach(deepFrozen);
+  return value;
+}
+
+/** The code of the refusal that `work` throws, or 'ok'. */
+export function verdictOf(work) {
+  try {
+    work();
+    return 'ok';
+  } catch (error) {
+    if (error instanceof Refusal) return error.code;
+    throw error;
+  }
+}
+
+/** Holds any number of tasks and one series. Records are frozen, so a rule that mutates one throws. */
+export class Board {
+  now = '2027-01-04T06:00:00.000Z';
+  tasks = new Map();
+  series;
+  team;
+
+  constructor(zone = fixedOffsetZone(0)) {
+    const members = [
+      ...OWNERS.map((userId) => ({ userId, role: 'owner' })),
+      ...MEMBERS.map((userId) => ({ userId, role: 'member' })),
+    ];
+    const team = { id: 'cafe', closedFrom: null, closedUntil: null };
+    const [categories, locations] = [[{ id: 'cleaning' }, { id: 'stock' }], [{ id: 'bar' }]];
+    this.team = teamFacts({ team, members, categories, locations }, zone);
+  }
+
+  at(time) {
+    this.now = new Date(time).toISOString();
+    return this;
+  }
+
+  context(actorId) {
+    return { actorId, now: this.now, team: this.team };
+  }
+
+  seriesRecords() {
+    const isOpenOccurrence = (task) => task.recurrenceId && task.status === 'open';
+    return {
+      recurrence: this.series,
+      seriesTasks: [...this.tasks.values()].filter(isOpenOccurrence),
+    };
+  }
+
+  keep(outcome) {
+    deepFrozen(outcome);
+    for (const task of outcome.tasks) this.tasks.set(task.id, task);
+    this.series = outcome.recurrence ?? this.series;
+    return outcome;
+  }
+
+  act(actorId, type, keys) {
+    const action = parseAction({ id: randomUUID(), type, ...keys });
+    const records = action.taskId
+      ? { task: this.tasks.get(action.taskId), recurrence: this.series }
+      : this.seriesRecords();
+    return this.keep(applyAction(records, action, this.context(actorId)));
+  }
+
+  create(fields) {
+    const keys = { taskId: randomUUID(), fields: { title: 'Clean grinder', ...fields } };
+    return this.act('mara', 'task.create', keys).tasks[0];
+  }
+
+  /** An edit by someone who has seen the task as it is now. */
+  edit(taskId, fields, actorId = 'mara') {
+    const baseUpdatedAt = this.tasks.get(taskId)?.updatedAt ?? null;
+    return this.act(actorId, 'task.edit', { taskId, baseUpdatedAt, fields });
+  }
+
+  createSeries({ template, ...schedule } = {}) {
+    const fields = {
+      kind: 'daily',
+      timeOfDay: '08:00',
+      ...schedule,
+      template: { title: 'Open up', ...template },
+    };
+    return this.act('mara', 'recurrence.create', { recurrenceId: randomUUID(), fields });
+  }
+
+  actOnSeries(verb, keys) {
+    return this.act('mara', `recurrence.${verb}`, { recurrenceId: this.series.id, ...keys });
+  }
+
+  editSeries(fields) {
+    return this.actOnSeries('edit', { baseUpdatedAt: this.series.updatedAt, fields });
+  }
+
+  idOn(date) {
+    return `${this.series.id}_${date}`;
+  }
+
+  taskOn(date) {
+    return this.tasks.get(this.idOn(date));
+  }
+
+  actOnDate(actorId, type, date, keys) {
+    return this.act(actorId, type, { taskId: this.idOn(date), ...keys });
+  }
+
+  runJob() {
+    return this.keep(runDueOccurrences(this.seriesRecords(), this.context(null)));
+  }
+
+  changeCalendar(changes) {
+    const before = this.team;
+    this.team = { ...before, ...changes };
+    if (this.series.active)
+      this.keep(followTeamCalendar(this.seriesRecords(), this.context('mara'), before));
+  }
+
+  /** Takes a person or a label out of the team, and gives the events. */
+  remove(id) {
+    for (const key of ['memberIds', 'categoryIds', 'locationIds']) this.team[key].delete(id);
+    const context = this.context(null);
+    const open = [...this.tasks.values()].filter((task) => task.status === 'open');
+    return [
+      ...(this.series ? [pruneSeries(this.series, context)] : []),
+      ...open.map((task) => pruneTask(task, id, context)),
+    ].flatMap((outcome) => this.keep(outcome).events);
+  }
+}

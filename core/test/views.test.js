@@ -1,0 +1,156 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import {
+  allTasksLists,
+  byDueTime,
+  byLatestDone,
+  homeLists,
+  isOverdue,
+  occurrenceTask,
+  resorted,
+  taskFilter,
+  UNCLAIMED,
+} from '../src/index.js';
+import { Board, SEED } from './support/board.js';
+
+const TIME = { now: '2027-01-04T06:00:00.000Z', endOfToday: '2027-01-05T00:00:00.000Z' };
+
+const listsOf = ({ tasks, series, now }) => ({
+  open: [...tasks.values()].filter(({ status }) => status === 'open').sort(byDueTime),
+  upcoming: series?.upcoming.map((next) => occurrenceTask(series, next, now)) ?? [],
+});
+
+/** The sections that are not empty, with each task as its `label`. */
+const shown = (sections, label = 'title') =>
+  Object.fromEntries(
+    Object.entries(sections)
+      .filter(([, tasks]) => tasks.length > 0)
+      .map(([name, tasks]) => [name, tasks.map((task) => task[label])]),
+  );
+
+const homeOf = (board, userId, changes) =>
+  homeLists(listsOf(board), {
+    userId,
+    isOwner: board.team.ownerIds.includes(userId),
+    ...TIME,
+    ...changes,
+  });
+
+test('Home sorts by due time, then priority, then creation, with undated tasks last', () => {
+  const board = new Board();
+  const tasks = [
+    ['undated', null, 'urgent'],
+    ['midnight', TIME.endOfToday],
+    ['noon, older', '2027-01-04T12:00Z'],
+    ['noon, newer', '2027-01-04T12:00Z'],
+    ['noon, high', '2027-01-04T12:00Z', 'high'],
+    ['now', TIME.now, 'low'],
+    ['yesterday', '2027-01-03T12:00Z'],
+  ];
+  for (const [title, dueAt, priority = 'normal'] of tasks)
+    board.at(Date.parse(board.now) + 1).create({ title, dueAt, priority, assigneeIds: ['ana'] });
+
+  assert.deepEqual(shown(homeOf(board, 'ana')), {
+    overdue: ['yesterday'],
+    today: ['now', 'noon, high', 'noon, older', 'noon, newer'],
+    later: ['midnight'],
+    undated: ['undated'],
+  });
+  const overdue = listsOf(board).open.filter((task) => isOverdue(task, TIME.now));
+  assert.deepEqual(overdue, homeOf(board, 'ana').overdue);
+});
+
+test('Home leaves out the declined, the snoozed until they wake, and what a colleague finished', () => {
+  const board = new Board();
+  const [declined, snoozed, done] = ['declined', 'snoozed', 'done'].map(
+    (title) => board.create({ title, assigneeIds: ['ana', 'ben'] }).id,
+  );
+  const until = '2027-01-04T07:00:00.000Z';
+  board.act('ana', 'task.decline', { taskId: declined, reason: 'Off today' });
+  board.act('ana', 'task.snooze', { taskId: snoozed, until });
+  board.act('ben', 'task.done', { taskId: done });
+
+  assert.deepEqual(shown(homeOf(board, 'ana')), { snoozed: ['snoozed'] });
+  assert.deepEqual(shown(homeOf(board, 'ana', { now: until })), { undated: ['snoozed'] });
+  assert.equal(allTasksLists(listsOf(board), {}, TIME).undated.length, 2);
+});
+
+test('an owner’s Home lists each of their tasks once', () => {
+  const board = new Board();
+  board.create({ title: 'mine', assigneeIds: ['mara', 'ana'] });
+  board.create({ title: 'Ana’s', assigneeIds: ['ana'], priority: 'high' });
+  board.create({ title: 'anyone’s' });
+  assert.deepEqual(shown(homeOf(board, 'mara')), {
+    undated: ['mine'],
+    created: ['Ana’s', 'anyone’s'],
+  });
+  assert.deepEqual(shown(homeOf(board, 'omar')), {});
+  assert.equal(homeOf(board, 'ben').unclaimedCount, 1);
+});
+
+test('today’s occurrence is a task, and Coming up has the next later one that is mine', () => {
+  const board = new Board();
+  board.createSeries({ takeTurns: true, template: { assigneeIds: ['ana', 'ben'] } });
+  const dates = (sections) => shown(sections, 'occurrenceDate');
+  assert.deepEqual(dates(homeOf(board, 'ana')), {
+    today: ['2027-01-04'],
+    comingUp: ['2027-01-06'],
+  });
+  assert.deepEqual(dates(homeOf(board, 'ben')), { comingUp: ['2027-01-05'] });
+
+  const all = () => dates(allTasksLists(listsOf(board), {}, TIME));
+  assert.deepEqual(all(), { today: ['2027-01-04'], comingUp: ['2027-01-05'] });
+  board.actOnDate('ana', 'task.accept', '2027-01-04');
+  assert.deepEqual(all(), { today: ['2027-01-04'], comingUp: ['2027-01-05'] });
+});
+
+test('filters combine, and a done task also belongs to whoever finished it', () => {
+  const board = new Board();
+  board.create({ title: 'Crème fraîche', priority: 'high' });
+  const { id: taskId } = board.create({
+    title: 'Cream',
+    priority: 'high',
+    assigneeIds: ['ana', 'ben'],
+  });
+  board.act('ben', 'task.decline', { taskId, reason: 'Off today' });
+  board.act('mara', 'task.done', { taskId });
+  const found = (filters) =>
+    [...board.tasks.values()].filter(taskFilter(filters)).map(({ title }) => title);
+
+  assert.deepEqual(found({ search: ' CREME ' }), ['Crème fraîche']);
+  assert.deepEqual(found({ assigneeFilter: UNCLAIMED }), ['Crème fraîche']);
+  assert.deepEqual(found({ assigneeFilter: 'ana', priorityFilter: 'high', search: 'cre' }), [
+    'Cream',
+  ]);
+  assert.deepEqual(found({ assigneeFilter: 'mara' }), ['Cream']);
+  assert.deepEqual(found({ assigneeFilter: 'ben' }), []);
+  assert.deepEqual(found({ priorityFilter: 'low' }), []);
+});
+
+test('done tasks sort latest first', () => {
+  const done = ['07', '09', '08'].map((hour) => ({
+    id: hour,
+    completedAt: `2027-01-04T${hour}:00`,
+  }));
+  assert.deepEqual(
+    done.sort(byLatestDone).map(({ id }) => id),
+    ['09', '08', '07'],
+  );
+});
+
+test('patching a sorted list equals sorting it afresh', () => {
+  const item = fc.tuple(fc.integer(), fc.constantFrom('kept', 'dropped', 'added'));
+  const items = fc.uniqueArray(item, { selector: ([value]) => value, maxLength: 200, size: 'max' });
+  const ascending = (one, other) => one - other;
+  const property = fc.property(items, (all) => {
+    const those = (...fates) =>
+      all.filter(([, fate]) => fates.includes(fate)).map(([value]) => value);
+    const before = Object.freeze(those('kept', 'dropped').sort(ascending));
+    assert.deepEqual(
+      resorted(before, those('dropped'), those('added'), ascending),
+      those('kept', 'added').sort(ascending),
+    );
+  });
+  fc.assert(property, { seed: SEED });
+});
