@@ -1,4 +1,5 @@
 // Sends through a Gorush relay (appleboy/gorush), which the operator connects to a messaging service.
+import { unescape } from 'node:querystring';
 import { chunks } from '../chunks.js';
 
 // Gorush's default `max_notification`.
@@ -26,9 +27,21 @@ const forAndroid = ({ silent, data }) => ({
   },
 });
 
+/** A relay behind a password has it in its address, which fetch refuses and would quote in its error. */
+function endpointOf(pushRelayUrl) {
+  const { origin, pathname, search, username, password } = new URL(pushRelayUrl);
+  const credentials = Buffer.from(unescape(`${username}:${password}`)).toString('base64');
+  return {
+    url: `${origin}${pathname === '/' ? '/api/push' : pathname}${search}`,
+    headers: {
+      'content-type': 'application/json',
+      ...(username && { authorization: `Basic ${credentials}` }),
+    },
+  };
+}
+
 export function relayChannel({ pushRelayUrl, iosAppId }, log) {
-  const url = new URL(pushRelayUrl);
-  if (url.pathname === '/') url.pathname = '/api/push';
+  const { url, headers } = endpointOf(pushRelayUrl);
   const bundleId = iosAppId?.replace(/^[^.]*\./, '');
 
   async function post(pushes) {
@@ -42,7 +55,7 @@ export function relayChannel({ pushRelayUrl, iosAppId }, log) {
     }));
     const response = await fetch(url, {
       method: 'POST',
-      headers: { 'content-type': 'application/json' },
+      headers,
       body: JSON.stringify({ notifications }),
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });

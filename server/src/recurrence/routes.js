@@ -22,7 +22,8 @@ async function recentOccurrences(db, { teamId, id }) {
     .map(fromBody)
     .map((task) => ({
       date: task.occurrenceDate,
-      outcome: OUTCOME_BY_STATUS[task.status],
+      // Deleting a finished task does not undo the work.
+      outcome: task.completedBy ? 'done' : OUTCOME_BY_STATUS[task.status],
       completedBy: task.completedBy,
     }))
     .sort((one, other) => other.date.localeCompare(one.date))

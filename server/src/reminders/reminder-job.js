@@ -1,11 +1,18 @@
 // Due-soon and overdue pushes. A row in `reminders` is written before its push leaves, so that only
 // one run sends it, and is taken back if the relay was down, so that the next run tries again.
-import { DAY_MS, isUnclaimed, MINUTE_MS, occurrenceTask, stateAt } from '@shared-team-task/core';
+import {
+  byDueTime,
+  DAY_MS,
+  isUnclaimed,
+  MINUTE_MS,
+  occurrenceTask,
+  stateAt,
+} from '@shared-team-task/core';
 import { prepared, slotsFor } from '../db/prepared.js';
 import { inBatches } from '../jobs/in-batches.js';
 import { withoutFloods } from '../push/sender.js';
-import { seriesDueBy } from '../recurrence/store.js';
-import { fromBody, LONGEST_LEAD_MS } from '../tasks/store.js';
+import { findSeries, seriesDueBy } from '../recurrence/store.js';
+import { findTask, LONGEST_LEAD_MS } from '../tasks/store.js';
 import { toIso, toMs } from '../time/iso.js';
 
 const DUE_SOON = -1;
@@ -43,29 +50,35 @@ const setRemindAt = prepared((db, $) =>
     .where('status', '=', 'open'),
 );
 
+/** The ids of the tasks and series that may need a reminder, by team. Reads only the two time indexes. */
+async function candidatesByTeam(db, now) {
+  const columns = ['teamId', 'id'];
+  const rowsByList = {
+    taskIds: await db.selectFrom('tasks').select(columns).where('remindAt', '<=', now).execute(),
+    seriesIds: await seriesDueBy(db, now + LONGEST_LEAD_MS)
+      .select(columns)
+      .execute(),
+  };
+  const byTeam = new Map();
+  for (const [list, rows] of Object.entries(rowsByList)) {
+    for (const { teamId, id } of rows) {
+      if (!byTeam.has(teamId)) byTeam.set(teamId, { teamId, taskIds: [], seriesIds: [] });
+      byTeam.get(teamId)[list].push(id);
+    }
+  }
+  return [...byTeam.values()];
+}
+
 /** Read under the team's lock, so that a task finished a moment ago reminds nobody. */
-async function tasksToCheck(db, teamId, now) {
-  const tasks = await db
-    .selectFrom('tasks')
-    .select('body')
-    .where('remindAt', '<=', now)
-    .where('teamId', '=', teamId)
-    .execute();
-  const series = await seriesDueBy(db, now + LONGEST_LEAD_MS)
-    .select('body')
-    .where('teamId', '=', teamId)
-    .execute();
-  const occurrences = series
-    .map(fromBody)
-    .flatMap((each) =>
-      each.upcoming
-        .filter(
-          ({ dueAt }) =>
-            toMs(dueAt) > now - OCCURRENCE_GRACE_MS && toMs(dueAt) <= now + LONGEST_LEAD_MS,
-        )
-        .map((occurrence) => occurrenceTask(each, occurrence, toIso(now))),
-    );
-  return [...tasks.map(fromBody), ...occurrences];
+async function tasksToCheck({ db, now }, { teamId, taskIds, seriesIds }) {
+  const tasks = [];
+  for (const id of taskIds) tasks.push(await findTask(db, teamId, id));
+  for (const id of seriesIds) {
+    const series = await findSeries(db, teamId, id);
+    const near = series.upcoming.filter(({ dueAt }) => toMs(dueAt) > now - OCCURRENCE_GRACE_MS);
+    if (near.length > 0) tasks.push(occurrenceTask(series, near[0], toIso(now)));
+  }
+  return tasks.filter((task) => task.status === 'open' && task.dueAt !== null).sort(byDueTime);
 }
 
 const recipientsOf = (task, { ownerIds }, now) =>
@@ -104,13 +117,14 @@ async function leadByReachableMember(db, { members }) {
   return new Map(rows.map(({ id, dueSoonMinutes }) => [id, dueSoonMinutes * MINUTE_MS]));
 }
 
-async function claimReminders(write, teamId) {
+async function claimReminders(write, candidates) {
   const { db, now } = write;
+  const { teamId } = candidates;
   const { roster } = (await write.openTeam(teamId)) ?? {};
   if (!roster) return [];
   const leadOf = await leadByReachableMember(db, roster);
   const messages = [];
-  for (const task of await tasksToCheck(db, teamId, now)) {
+  for (const task of await tasksToCheck(write, candidates)) {
     const dueAt = toMs(task.dueAt);
     const stage = now < dueAt ? DUE_SOON : Math.floor((now - dueAt) / DAY_MS);
     const data = { teamId, taskId: task.id };
@@ -164,17 +178,9 @@ const summarize = (parts) => ({
 });
 
 export async function sendReminders({ database, clock, transact, pushSender, log }) {
-  const db = database.kysely;
-  const now = clock.now();
-  const rows = await db
-    .selectFrom('tasks')
-    .select('teamId')
-    .where('remindAt', '<=', now)
-    .unionAll(seriesDueBy(db, now + LONGEST_LEAD_MS).select('teamId'))
-    .execute();
-  const teamIds = [...new Set(rows.map((row) => row.teamId))];
-  const messages = await inBatches(teamIds, log, (teamId) =>
-    transact((write) => claimReminders(write, teamId)),
+  const teams = await candidatesByTeam(database.kysely, clock.now());
+  const messages = await inBatches(teams, log, (candidates) =>
+    transact((write) => claimReminders(write, candidates)),
   );
   const failed = await pushSender.send(withoutFloods(messages.flat(), 'overdue', summarize));
   const unsent = failed.flatMap((message) => message.parts ?? message);
