@@ -1,5 +1,6 @@
 // The clock starts on Monday 4 January 2027 at 06:00, and a series is daily at 08:00 unless said.
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import { assigneeIdsOf, fixedOffsetZone } from '../src/index.js';
 import { Board, stepsNamed, verdictOf } from './support/board.js';
@@ -43,6 +44,18 @@ test('weekly needs a weekday, and taking turns two people, on a create and on an
       verdictOf(() => boardWith().editSeries(fields)),
       'invalid',
     );
+  }
+});
+
+test('weekday 7 is Sunday, whichever day the locale’s week starts on', () => {
+  const script = `
+    import { Board } from '${new URL('support/board.js', import.meta.url)}';
+    const { recurrence } = new Board().createSeries({ kind: 'weekly', weekdays: [7] });
+    console.log(new Intl.DateTimeFormat().resolvedOptions().locale, recurrence.nextRunAt);`;
+  for (const locale of ['en-US', 'it-IT']) {
+    const env = { LC_ALL: `${locale.replace('-', '_')}.UTF-8` };
+    const printed = execFileSync(process.execPath, ['--input-type=module', '-e', script], { env });
+    assert.equal(String(printed).trim(), `${locale} ${at('2027-01-10', '08:00')}`);
   }
 });
 

@@ -1,7 +1,8 @@
 // Ana, Ben and Cleo take turns daily at 08:00, from Monday 4 January 2027.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assigneeIdsOf } from '../src/index.js';
+import * as fc from 'fast-check';
+import { assigneeIdsOf, HOUR_MS } from '../src/index.js';
 import { Board, MEMBERS } from './support/board.js';
 
 const day = (number) => `2027-01-${String(number).padStart(2, '0')}`;

@@ -81,7 +81,7 @@ function addressesIn(entry) {
   const words = entry
     .replace(/(^|>)[^<>@]*</g, ' ')
     .split(/[\s<>()[\]"“”]+/)
-    .map((word) => word.replace(/^['‘]+|['’.]+$/g, ''));
+    .map((word) => word.replace(/^['‘]+|['’.]{1,3}$/g, ''));
   // A word with a dot inside is an address that has lost its @ rather than a name.
   const addresses = words.filter((word) => /@|\w\.[a-z]{2}/.test(word));
   return addresses.length > 0 ? addresses : [entry];

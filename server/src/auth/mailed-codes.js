@@ -18,25 +18,34 @@ const MAILS_PER_NETWORK = {
   message: 'This network has asked for 100 codes this hour. Try again later.',
 };
 
+const codeMail = (email, code) => ({
+  to: email,
+  subject: 'Your Shared Team Task code',
+  text: `Your code is ${code}\n\nIt works once, for ${LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
+});
+
+/** A mail that fails costs the address nothing: its earlier code still works, and its limit is as it was. */
 export async function mailCode({ transact, mailer }, request, { email, purpose }) {
   const code = randomCode('0123456789', 6);
+  const countMail = (write, amount) =>
+    spend(write, { ...MAILS_PER_ADDRESS, amount }, 'code mails', email);
   await transact(async (write) => {
-    await spend(write, MAILS_PER_ADDRESS, 'code mails', email);
+    await countMail(write, 1);
     await spend(write, MAILS_PER_NETWORK, 'code mails from', networkOf(request));
-    const fresh = {
-      codeHash: digest(email, code),
-      expiresAt: write.now + LIFETIME_MINUTES * MINUTE_MS,
-    };
-    await write.db
+  });
+  try {
+    await mailer.send(codeMail(email, code));
+  } catch (error) {
+    await transact((write) => countMail(write, -1));
+    throw error;
+  }
+  await transact(({ db, now }) => {
+    const fresh = { codeHash: digest(email, code), expiresAt: now + LIFETIME_MINUTES * MINUTE_MS };
+    return db
       .insertInto('mailedCodes')
       .values({ key: digest(purpose, email), ...fresh })
       .onConflict((conflict) => conflict.column('key').doUpdateSet(fresh))
       .execute();
-  });
-  await mailer.send({
-    to: email,
-    subject: 'Your Shared Team Task code',
-    text: `Your code is ${code}\n\nIt works once, for ${LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
   });
   return {};
 }

@@ -36,7 +36,7 @@ export async function openCounter({ db, now }, windowMs, ...subject) {
   return {
     count,
     remainingMs: expiresAt - now,
-    add: (amount = 1) => set({ count: count + amount }),
+    add: (amount = 1) => set({ count: Math.max(0, count + amount) }),
     clear: () => set({ count: 0 }),
   };
 }

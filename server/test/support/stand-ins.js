@@ -23,5 +23,11 @@ export async function standInFor(t, options) {
   const databaseUrl = options?.databaseUrl ?? (postgresUrl && (await newPostgresDatabase()));
   const server = await startStandIn({ now: MONDAY_6AM, databaseUrl, ...options });
   t.after(() => server.close());
-  return server;
+  return { ...server, databaseUrl };
 }
+
+/** A second server on the same database. On SQLite, which has one process, the server itself. */
+export const peerOf = async (t, server) =>
+  server.databaseUrl
+    ? standInFor(t, { databaseUrl: server.databaseUrl, now: server.clock.now() })
+    : server;

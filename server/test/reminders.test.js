@@ -1,0 +1,163 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { signIn } from './support/api-client.js';
+import { cafeFor, makeOwner, pushesAt, registerPhones } from './support/cafe.js';
+import { peerOf } from './support/stand-ins.js';
+
+const NOON = '2027-01-04T12:00Z';
+
+/** A café whose people have phones and no digest. Times are days and hours of January 2027. */
+async function remindingCafe(t) {
+  const cafe = await cafeFor(t);
+  const { server, mara, ana, ben } = cafe;
+  await registerPhones(mara, ana, ben);
+  await Promise.all([mara, ana, ben].map((person) => person.patch('/me', { digestOn: false })));
+  return {
+    ...cafe,
+    taskFor: async (people, fields) => ({
+      taskId: (
+        await mara.createTask({
+          title: 'Mop',
+          dueAt: NOON,
+          assigneeIds: people.map(({ id }) => id),
+          ...fields,
+        })
+      ).id,
+    }),
+    /** Holds each time in `expected` against the reminders that a pass sends then. */
+    async expectReminders(expected) {
+      const sent = {};
+      for (const time of Object.keys(expected)) {
+        const pushes = (await pushesAt(server, `2027-01-${time}Z`)).filter(({ kind }) =>
+          /due/i.test(kind),
+        );
+        sent[time] = pushes
+          .map(({ token, kind }) => `${token} ${kind}`)
+          .sort()
+          .join(', ');
+      }
+      assert.deepEqual(sent, expected);
+    },
+  };
+}
+
+test('due soon goes once at each person’s lead, overdue at the time and every 24 h until done', async (t) => {
+  const { ana, ben, taskFor, expectReminders } = await remindingCafe(t);
+  await ben.patch('/me', { dueSoonMinutes: 60 });
+  const task = await taskFor([ana, ben]);
+  const both = 'Ana overdue, Ben overdue';
+  await expectReminders({
+    '04T10:59': '',
+    '04T11:00': 'Ben dueSoon',
+    '04T11:29': '',
+    '04T11:30': 'Ana dueSoon',
+    '04T11:59': '',
+    '04T12:00': both,
+    '05T11:59': '',
+    '05T12:00': both,
+  });
+  await ben.act('task.accept', task);
+  await expectReminders({ '05T12:01': '' });
+  await ana.act('task.done', task);
+  await expectReminders({ '06T12:00': '' });
+});
+
+test('an owner who is the assignee gets one push from any number of runs and servers', async (t) => {
+  const { server, mara, taskFor } = await remindingCafe(t);
+  await mara.patch('/me', { digestOn: true, digestTime: '12:00' });
+  const { taskId } = await taskFor([mara]);
+  server.clock.set(NOON);
+  const servers = [...new Set([server, await peerOf(t, server)])];
+
+  await Promise.all([...servers, ...servers].map((each) => each.runJobs()));
+
+  const pushes = servers.flatMap((each) => each.pushes);
+  assert.deepEqual(pushes.map(({ kind }) => kind).sort(), ['digest', 'overdue']);
+  assert.deepEqual(
+    pushes.find(({ kind }) => kind === 'overdue'),
+    {
+      token: 'Mara',
+      kind: 'overdue',
+      title: 'Café',
+      body: 'Overdue: Mop',
+      silent: false,
+      data: { teamId: mara.teamId, taskId },
+    },
+  );
+});
+
+test('an unclaimed task reminds each owner, and then whoever claims it', async (t) => {
+  const { mara, ana, ben, taskFor, expectReminders } = await remindingCafe(t);
+  await makeOwner(mara, ben);
+  const task = await taskFor([]);
+  await expectReminders({ '04T12:00': 'Ben overdue, Mara overdue', '04T12:01': '' });
+  await ana.act('task.claim', task);
+  await expectReminders({ '05T12:00': 'Ana overdue' });
+});
+
+test('the declined get nothing, and the snoozed nothing until they wake', async (t) => {
+  const { ana, ben, taskFor, expectReminders } = await remindingCafe(t);
+  const task = await taskFor([ana, ben]);
+  await ben.act('task.decline', { ...task, reason: 'Off today' });
+  await ana.act('task.snooze', { ...task, until: '2027-01-04T15:00Z' });
+  await expectReminders({
+    '04T11:45': '',
+    '04T12:00': '',
+    '04T14:59': '',
+    '04T15:00': 'Ana overdue',
+    '04T15:01': '',
+  });
+});
+
+test('a new due time arms the reminders again', async (t) => {
+  const { mara, ana, taskFor, expectReminders } = await remindingCafe(t);
+  const task = await taskFor([ana]);
+  await expectReminders({ '04T12:00': 'Ana overdue' });
+  await mara.act('task.edit', {
+    ...task,
+    fields: { dueAt: '2027-01-04T14:00Z' },
+    was: { dueAt: NOON },
+  });
+  await expectReminders({ '04T13:00': '', '04T13:30': 'Ana dueSoon', '04T14:00': 'Ana overdue' });
+});
+
+test('after downtime each task sends one overdue push, and more than three go as one', async (t) => {
+  const { ana, ben, taskFor, expectReminders } = await remindingCafe(t);
+  for (const people of [[ana, ben], [ana, ben], [ana, ben], [ben]]) await taskFor(people);
+  await expectReminders({
+    '09T13:00': 'Ana overdue, Ana overdue, Ana overdue, Ben overdue',
+    '09T13:01': '',
+  });
+});
+
+test('an occurrence reminds once whether or not its task exists yet, and missed ones never', async (t) => {
+  const { mara, ana, expectReminders } = await remindingCafe(t);
+  const template = { title: 'Open up', assigneeIds: [ana.id] };
+  const { id } = await mara.createSeries({
+    kind: 'daily',
+    timeOfDay: '08:00',
+    replaceUnfinished: true,
+    template,
+  });
+  await expectReminders({ '04T07:30': 'Ana dueSoon' });
+  await ana.act('task.accept', { taskId: `${id}_2027-01-04` });
+  await mara.act('task.delete', { taskId: `${id}_2027-01-05` });
+  await expectReminders({
+    '04T07:31': '',
+    '04T08:00': 'Ana overdue',
+    '05T07:30': '',
+    '05T08:00': '',
+    '09T09:00': 'Ana overdue',
+  });
+});
+
+test('a push token goes with its session, and to whoever registered it last', async (t) => {
+  const { server, ana, ben, taskFor, expectReminders } = await remindingCafe(t);
+  await registerPhones({ ...(await signIn(server, 'Ana')), name: 'Tablet' });
+  await taskFor([ana]);
+  await expectReminders({ '04T11:30': 'Ana dueSoon, Tablet dueSoon' });
+  await ana.post('/auth/sign-out');
+  await expectReminders({ '04T12:00': 'Tablet overdue' });
+  await registerPhones({ ...ben, name: 'Tablet' });
+  await expectReminders({ '05T12:00': '' });
+});
