@@ -21,26 +21,28 @@ function unprivilegedUser() {
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
-/** A PostgreSQL cluster on loopback, in a temporary folder that `destroy` removes. */
-export async function startThrowawayPostgres({ fsync = false } = {}) {
+/**
+ * A PostgreSQL cluster on loopback, in a temporary folder that `destroy` removes. `launcher(folder)`
+ * gives a command to start it through. `stop` is a crash: the next `start` has to recover.
+ */
+export async function startThrowawayPostgres({ fsync = false, launcher = () => [] } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'shared-team-task-pg-'));
   const user = unprivilegedUser();
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const port = await freePort();
-  const run = (program, ...args) =>
-    execFileSync(join(findPostgres(), program), ['-D', 'data', ...args], {
-      ...user,
-      cwd: folder,
-      stdio: 'pipe',
-    });
+  const command = (program, ...args) => [join(findPostgres(), program), '-D', 'data', ...args];
+  const run = ([program, ...args]) =>
+    execFileSync(program, args, { ...user, cwd: folder, stdio: 'pipe' });
   const options = `-p ${port} -k ${folder} -h 127.0.0.1 -c fsync=${fsync} -c max_connections=300`;
-  const start = () => run('pg_ctl', '-w', '-l', 'log', '-o', options, 'start');
-  const stop = () => run('pg_ctl', '-w', '-m', 'immediate', 'stop');
+  const start = () =>
+    run([...launcher(folder), ...command('pg_ctl', '-w', '-l', 'log', '-o', options, 'start')]);
+  const stop = () => run(command('pg_ctl', '-w', '-m', 'immediate', 'stop'));
 
-  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  run(command('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'));
   start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    folder,
     start,
     stop,
     destroy() {

@@ -31,6 +31,15 @@ const ROUTES = [
 
 const ID = /^[\w-]+$/;
 
+function forbidCaching(_request, reply, done) {
+  reply.header('cache-control', 'no-store');
+  done();
+}
+
+function refuseMalformedIds({ params }, _reply, done) {
+  done(Object.values(params).every((id) => ID.test(id)) ? undefined : noSuchRoute());
+}
+
 /** Many clients label even an empty body as JSON. */
 function acceptEmptyJson(app) {
   const parseJson = app.getDefaultJsonParser('error', 'ignore');
@@ -43,11 +52,9 @@ function acceptEmptyJson(app) {
 export async function api(app, { services }) {
   acceptEmptyJson(app);
   app.decorateRequest('session', null);
+  app.addHook('onRequest', forbidCaching);
   app.addHook('onRequest', authenticate(services));
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done(Object.values(request.params).every((id) => ID.test(id)) ? undefined : noSuchRoute());
-  });
+  app.addHook('onRequest', refuseMalformedIds);
 
   app.get('/health', { config: { access: 'public' } }, async () => {
     await sql`select 1`.execute(services.database.kysely);

@@ -1,0 +1,36 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { readSettings } from '../../src/settings.js';
+import { newPostgresDatabase, postgresUrl } from './stand-ins.js';
+
+const scratch = mkdtempSync(join(tmpdir(), 'shared-team-task-test-'));
+process.once('exit', () => rmSync(scratch, { recursive: true, force: true }));
+
+/** An empty folder that is removed when this process ends, after every server that used it. */
+export const temporaryFolder = () => mkdtempSync(join(scratch, 'folder-'));
+
+/**
+ * An empty database that outlives a server: `env` points a process at it, and `settings` a stand-in.
+ * It is in the PostgreSQL cluster at `clusterUrl`, by default this run's, or else a SQLite file.
+ */
+export async function newStorage(clusterUrl = postgresUrl) {
+  const env = {
+    DATA_DIR: temporaryFolder(),
+    ...(clusterUrl && { DATABASE_URL: await newPostgresDatabase(clusterUrl) }),
+  };
+  const { file, databaseUrl = '' } = readSettings(env);
+  return { env, settings: { file, databaseUrl } };
+}
+
+export const newSqliteStorage = () => newStorage(null);
+
+/** Every row of every table, in a form that compares equal on both engines. */
+export async function dumpTables({ services: { database } }) {
+  const dump = {};
+  for (const { name } of await database.kysely.introspection.getTables()) {
+    const rows = await database.kysely.selectFrom(name).selectAll().execute();
+    dump[name] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return dump;
+}
