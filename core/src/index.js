@@ -17,7 +17,7 @@ export * as values from './input/values.js';
 export * from './limits.js';
 export { invalid, Refusal } from './refusal.js';
 export { runDueOccurrences } from './series/run-due.js';
-export { occurrenceTask, seriesIdOf } from './series/schedule.js';
+export { occurrenceTask, scheduledOccurrences, seriesIdOf } from './series/schedule.js';
 export {
   fieldsOfSeries,
   pauseAtTaskLimit,

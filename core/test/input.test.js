@@ -89,6 +89,13 @@ test('a bad entry in an address list is named, never dropped', () => {
   assert.throws(() => inviteAddresses(' ,; '), /at least one/);
 });
 
+test('an address list holds twenty different addresses at most', () => {
+  const list = (count) =>
+    Array.from({ length: count }, (_, index) => `p${index}@example.com`).join();
+  assert.equal(inviteAddresses(`${list(20)},${list(20)}`).length, 20);
+  assert.throws(() => inviteAddresses(list(21)), { code: 'limit_reached' });
+});
+
 test('a pasted checklist loses its markers and keeps its numbers', () => {
   const pasted =
     '\uFEFF1. Brush\r\n\r\n2) Rinse\n- [x] Dry\n•Oil\n  * Close\n☐ Lock\n1.5\u00A0kg\tflour\n-18 °C';
@@ -113,8 +120,18 @@ test('lengths count code points, after trimming and composing', () => {
     assert.deepEqual(taskFaults({ notes: letter.repeat(2001) }), ['notes']);
 });
 
-test('blank titles, NUL and lone surrogates are invalid', () => {
-  for (const title of ['', ' \n', '\u200B', 'a\0b', 'a\uD83E', null, 7, {}])
+test('blank titles, NUL, lone surrogates and heaps of accents are invalid', () => {
+  for (const title of [
+    '',
+    ' \n',
+    '\u200B',
+    'a\0b',
+    'a\uD83E',
+    `a${'\u0301'.repeat(30)}`,
+    null,
+    7,
+    {},
+  ])
     assert.deepEqual(taskFaults({ title }), ['title']);
 });
 
@@ -122,6 +139,7 @@ test('steps and reasons keep their bounds', () => {
   const steps = (count) => stepsNamed(...Array.from({ length: count }, (_, index) => `s${index}`));
   assert.deepEqual(taskFaults({ steps: steps(20) }), []);
   assert.deepEqual(taskFaults({ steps: steps(21) }), ['steps']);
+  assert.deepEqual(taskFaults({ steps: Array(21_000).fill({}) }), ['steps']);
   assert.deepEqual(taskFaults({ steps: stepsNamed('a', 'a') }), ['steps']);
   assert.deepEqual(taskFaults({ steps: [{ id: 'a', text: 's'.repeat(81) }] }), ['steps[0].text']);
 

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
-import { assigneeIdsOf, fixedOffsetZone } from '../src/index.js';
+import { assigneeIdsOf, fixedOffsetZone, scheduledOccurrences } from '../src/index.js';
 import { Board, stepsNamed, verdictOf } from './support/board.js';
 
 const [MON, TUE, WED, THU] = ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-07'];
@@ -71,6 +71,7 @@ test('an action creates an upcoming occurrence early, and the job then only move
   const { template } = board.series;
   board.actOnDate('ana', 'step.set', MON, { stepId: 'a', done: true });
   assert.deepEqual([board.series.nextRunAt, upcomingDates(board)[0]], [at(MON, '08:00'), TUE]);
+  assert.deepEqual(scheduledOccurrences(board.series, board.team).slice(1), board.series.upcoming);
 
   assert.deepEqual(board.at(at(MON, '08:00')).runJob().tasks, []);
   assert.equal(board.series.nextRunAt, at(TUE, '08:00'));

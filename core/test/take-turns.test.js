@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { assigneeIdsOf, HOUR_MS } from '../src/index.js';
-import { Board, MEMBERS } from './support/board.js';
+import { assigneeIdsOf, DAY_MS, HOUR_MS } from '../src/index.js';
+import { Board, MEMBERS, SEED } from './support/board.js';
 
 const day = (number) => `2027-01-${String(number).padStart(2, '0')}`;
 const finishMonday = (board) => board.actOnDate('ana', 'task.done', day(4));
@@ -89,8 +89,44 @@ test('each task goes to the person who was shown for its day', () => {
   }
 });
 
+test('a date that was finished early uses no second turn when an earlier date starts to run', () => {
+  const close = (date) => (board) => board.changeCalendar({ closedFrom: date, closedUntil: date });
+  const finishTuesday = (board) => board.actOnDate('ana', 'task.done', day(5));
+  assert.equal(turnsAfter(close(day(4)), finishTuesday, close(null)), '4 ben, 6 cleo, 7 ana');
+});
+
 test('an early task that is withdrawn gives its turn back', () => {
   const accept = (board) => board.actOnDate('ana', 'task.accept', day(4));
   const rest = (board) => pauseUntil(board, '2027-01-05T07:00Z');
   assert.equal(turnsAfter(accept, rest), '5 ana, 6 ben, 7 cleo');
+});
+
+test('through any edits, pauses and downtime, nobody loses a turn or gets two', () => {
+  function actOnNext(board, type) {
+    const { nextDate, upcoming } = board.series;
+    // Finishing a date behind one that is then withdrawn would rightly break the order.
+    const isWaiting = board.seriesRecords().seriesTasks.some(({ dueAt }) => dueAt > board.now);
+    if (nextDate && upcoming[0].date === nextDate && !isWaiting)
+      board.actOnDate(upcoming[0].assigneeIds[0], type, nextDate);
+  }
+  const happenings = [
+    (board) => board.runJob(),
+    (board) => board.actOnSeries('pause'),
+    (board) => board.actOnSeries('resume'),
+    ...['02:00', '12:00', '22:00'].map((timeOfDay) => (board) => board.editSeries({ timeOfDay })),
+    ...['task.accept', 'task.done'].map((type) => (board) => actOnNext(board, type)),
+  ];
+  const step = fc.tuple(fc.constantFrom(0, 0, 1, 5, 11, 50), fc.constantFrom(...happenings));
+  const property = fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
+    const board = boardTakingTurns();
+    for (const [hours, happen] of steps) happen(board.at(Date.parse(board.now) + hours * HOUR_MS));
+    board.actOnSeries('resume');
+    board.at(Date.parse(board.now) + 20 * DAY_MS).runJob();
+    const people = [...board.tasks.values()]
+      .filter(({ status }) => status !== 'withdrawn')
+      .flatMap(assigneeIdsOf);
+    const fairShares = people.map((_, index) => MEMBERS[index % MEMBERS.length]);
+    assert.deepEqual(people.sort(), fairShares.sort());
+  });
+  fc.assert(property, { seed: SEED, numRuns: 500 });
 });

@@ -6,7 +6,14 @@ import * as fc from 'fast-check';
 import { Board, SEED } from '../../core/test/support/board.js';
 import { createDueOccurrences } from '../src/recurrence/job.js';
 import { cafeFor } from './support/cafe.js';
-import { dateOf, dayOf, ExpectedSeries } from './support/expected-series.js';
+import {
+  dateOf,
+  dayOf,
+  daysNearClockChanges,
+  ExpectedSeries,
+  instantOf,
+} from './support/expected-series.js';
+import { postgresUrl } from './support/stand-ins.js';
 
 const START = Date.parse('2027-01-04T06:00Z');
 const ZONES = [
@@ -23,16 +30,8 @@ const ZONES = [
 ];
 const MACHINES = ['UTC', 'America/Los_Angeles', 'Australia/Lord_Howe', 'Europe/Berlin'];
 
-const timeOfDay = fc.constantFrom(
-  '00:00',
-  '00:30',
-  '01:30',
-  '02:15',
-  '03:00',
-  '08:00',
-  '17:45',
-  '23:30',
-);
+const TIMES = ['00:00', '00:30', '01:30', '02:15', '03:00', '08:00', '17:45', '23:30'];
+const timeOfDay = fc.constantFrom(...TIMES);
 const days = fc.oneof(
   fc.constant({ kind: 'daily' }),
   fc
@@ -181,16 +180,33 @@ const holdsForAYear = (seed, timezone, createSubject) =>
     { seed, numRuns: Number(process.env.PROPERTY_ROUNDS ?? 1), endOnFailure: true },
   );
 
-for (const [index, machineZone] of MACHINES.entries()) {
+// A random year seldom lands on the odd hours, so they are all tried.
+function checkClockChanges(zone, timezone) {
+  for (const day of daysNearClockChanges(timezone)) {
+    for (const time of TIMES) {
+      const expected = new Date(instantOf(timezone, day, time)).toISOString();
+      assert.equal(
+        zone.instantAt(dateOf(day), time),
+        expected,
+        `${timezone} ${dateOf(day)} ${time}`,
+      );
+    }
+  }
+}
+
+// These use no database, so the run on PostgreSQL does not repeat them.
+for (const [index, machineZone] of postgresUrl ? [] : MACHINES.entries()) {
   test(`a year in each of ${ZONES.length} zones, on a machine set to ${machineZone}`, async () => {
     process.env.TZ = machineZone;
     assert.equal(new Intl.DateTimeFormat().resolvedOptions().timeZone, machineZone);
     // A fresh copy of the module, which remembers no answer from another machine zone.
     const { zoneNamed } = await import(`../src/time/zones.js?${index}`);
-    for (const [number, timezone] of ZONES.entries())
+    for (const [number, timezone] of ZONES.entries()) {
+      checkClockChanges(zoneNamed(timezone), timezone);
       await holdsForAYear(SEED + index * 100 + number, timezone, () =>
         rulesAlone(zoneNamed, timezone),
       );
+    }
   });
 }
 

@@ -48,6 +48,11 @@ test('pages hold every task once, old done ones included, under any filter', asy
     );
   }
   assert.equal((await pagesOf(ana, { status: 'done' }))[0][0].id, done[0].id);
+
+  // The app makes its first `before` itself, from the oldest done task that it holds.
+  const before = `done.${server.clock.now() - 7 * DAY_MS}.${done[0].id}`;
+  const older = await ana.get(`${ana.path}/tasks?status=done&before=${before}`);
+  assert.deepEqual(older.tasks, (await pagesOf(ana, { status: 'done' })).flat().slice(1, 51));
 });
 
 test('search ignores case and accents, and takes wildcards as they are', async (t) => {

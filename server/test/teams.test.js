@@ -134,6 +134,19 @@ test('a label is renamed in place, and deleting it clears it from tasks and temp
   assert.deepEqual(await inboxOf(ana), events);
 });
 
+test('a team has fifty labels of each kind at most', async (t) => {
+  const { mara } = await cafeFor(t, { names: ['Mara'] });
+  const add = (kind, name) => answerTo(mara.request('POST', `${mara.path}/${kind}`, { name }));
+  const answers = await Promise.all(
+    Array.from({ length: 51 }, (_, index) => add('categories', `C${index}`)),
+  );
+  assert.deepEqual(
+    answers.filter((answer) => answer !== 'ok'),
+    ['400 limit_reached'],
+  );
+  assert.equal(await add('locations', 'C0'), 'ok');
+});
+
 test('a rename made while joining a team shows in that team', async (t) => {
   const { ana, ben } = await cafeFor(t);
   for (const displayName of ['B', 'Be', 'Benn', 'Benno', 'Bennie']) {

@@ -4,8 +4,10 @@ export const cleanText = (text) => text.normalize('NFC').trim();
 
 export const codePointCount = (text) => Array.from(text).length;
 
-// With the u flag, the surrogate range matches only halves that stand alone.
-export const hasBrokenCharacters = (text) => /[\0\uD800-\uDFFF]/u.test(text);
+// With the u flag, the surrogate range matches only halves that stand alone. No language piles up
+// thirty marks, and normalising takes time by the square of such a run.
+export const hasBrokenCharacters = (text) =>
+  /[\0\uD800-\uDFFF]|[\p{M}\uFF9E\uFF9F]{30}/u.test(text);
 
 const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const withoutInvisible = (text) => text.replace(INVISIBLE, '');

@@ -93,8 +93,13 @@ export const choice = (label, options) =>
     (value) => value == null || options.includes(value),
   );
 
-export const list = (label, item, max) =>
-  typed(array(needed(item)), label, 'a list').max(max, `${label}: at most ${max} are allowed.`);
+export function list(label, item, max) {
+  const entry = needed(item);
+  // The entries of an overlong list go unchecked, so that refusing it is quick.
+  return typed(array(), label, 'a list')
+    .max(max, `${label}: at most ${max} are allowed.`)
+    .when('.', ([value], schema) => (value?.length > max ? schema : schema.of(entry)));
+}
 
 export const record = (label, shape) =>
   typed(object(shape), label, 'an object')

@@ -8,13 +8,14 @@ import { runDueOccurrences } from './run-due.js';
 import {
   dueAtOn,
   firstRunFrom,
-  leadingCount,
   movedOn,
   nextOccurrence,
   occurrencesWhile,
   occurrenceTask,
   runsOn,
   turned,
+  turnsTakenAhead,
+  withEarlyDates,
   withUpcoming,
 } from './schedule.js';
 
@@ -26,7 +27,7 @@ function rewound(series, earlyTasks) {
   const [date] = earlyTasks.map((task) => task.occurrenceDate).sort();
   if (!series.active || !(date <= series.lastDate)) return series;
   const turnsUsed = series.earlyDates.filter(
-    (early) => date <= early && early <= series.lastDate,
+    (early) => date <= early && early <= series.lastDate && !series.spentDates.includes(early),
   ).length;
   return { ...turned(series, -turnsUsed), nextDate: date, lastDate: addDays(date, -1) };
 }
@@ -55,15 +56,13 @@ function aimed(series, pending, { team, now }) {
 }
 
 /**
- * Aims the altered series so that whoever was next still is. Dates ahead of theirs that were finished
- * early or skipped have had their turn, whether or not they still run.
+ * The next dates that were finished early or skipped use their turn now, since after the change they
+ * may not run, or not run first. So whoever was shown as next still is.
  */
-function aimedKeepingTurn(altered, pending, settledDates, context) {
-  const { series, overtaken } = aimed(altered, pending, context);
-  const firstOpen = overtaken.findIndex(({ date }) => !settledDates.includes(date));
-  const settled =
-    firstOpen < 0 ? overtaken.length + leadingCount(series, context.team, settledDates) : firstOpen;
-  return aimed(turned(altered, -settled), pending, context);
+function withTurnsSpent(series, team, earlyTasks) {
+  const isSettled = (date) => !earlyTasks.some((task) => task.occurrenceDate === date);
+  const dates = turnsTakenAhead(series, team, series.earlyDates.filter(isSettled));
+  return { ...turned(series, dates.length), spentDates: [...series.spentDates, ...dates] };
 }
 
 const withdraw = (task, context) => ({
@@ -103,11 +102,8 @@ export function reschedule(records, context, alter, teamBefore = context.team) {
   const inReach = ({ date }) => date <= horizon;
   const before = rewound(caughtUp, earlyTasks);
   const pending = occurrencesWhile(before, teamBefore, inReach);
-  const settledDates = before.earlyDates.filter(
-    (date) => !earlyTasks.some((task) => task.occurrenceDate === date),
-  );
-  const altered = alter(turned(before, leadingCount(before, teamBefore, settledDates)));
-  const { series, overtaken } = aimedKeepingTurn(altered, pending, settledDates, context);
+  const altered = alter(withTurnsSpent(before, teamBefore, earlyTasks));
+  const { series, overtaken } = aimed(altered, pending, context);
   const planned = [...overtaken, ...occurrencesWhile(series, team, inReach)];
 
   const created = overtaken
@@ -135,7 +131,7 @@ export function reschedule(records, context, alter, teamBefore = context.team) {
   return {
     tasks: [...due.tasks, ...created, ...followed.map(({ task }) => task)],
     recurrence: withUpcoming(
-      { ...series, earlyDates, updatedAt: laterStamp(series.updatedAt, now) },
+      { ...withEarlyDates(series, earlyDates), updatedAt: laterStamp(series.updatedAt, now) },
       team,
     ),
     events: [...due.events, ...followed.flatMap(({ events }) => events)],

@@ -1,6 +1,12 @@
 import { eventAbout } from '../events.js';
 import { laterStamp } from '../fields.js';
-import { movedOn, nextOccurrence, occurrenceTask, withUpcoming } from './schedule.js';
+import {
+  movedOn,
+  nextOccurrence,
+  occurrenceTask,
+  withEarlyDates,
+  withUpcoming,
+} from './schedule.js';
 
 function missedBefore(date, seriesTasks, now) {
   // A task that an owner moved to a later time has not been missed.
@@ -33,12 +39,12 @@ export function runDueOccurrences({ recurrence, seriesTasks = [] }, { team, now 
       status: occurrence.date === lastDate ? 'open' : 'missed',
     }));
   const replaced = series.replaceUnfinished ? missedBefore(lastDate, seriesTasks, now) : [];
+  const stillAhead = earlyDates.filter((date) => date > lastDate);
   return {
     tasks: [...replaced, ...created],
     recurrence: withUpcoming(
       {
-        ...series,
-        earlyDates: earlyDates.filter((date) => date > lastDate),
+        ...withEarlyDates(series, stillAhead),
         updatedAt: laterStamp(series.updatedAt, now),
       },
       team,

@@ -44,7 +44,7 @@ export const nextOccurrence = (series, team) => ({
 
 /** The series once its next date has used its turn. */
 export const movedOn = (series, team) => ({
-  ...turned(series, 1),
+  ...turned(series, series.spentDates.includes(series.nextDate) ? 0 : 1),
   lastDate: series.nextDate,
   nextDate: firstRunFrom(series, team, addDays(series.nextDate, 1)),
 });
@@ -60,13 +60,25 @@ export function occurrencesWhile(series, team, wanted) {
   return occurrences;
 }
 
-/** How many of the next occurrences, in a row, fall on `dates`. */
-export const leadingCount = (series, team, dates) =>
-  occurrencesWhile(series, team, ({ date }) => dates.includes(date)).length;
+/** Those of `dates` that come next in a row, and have a turn still to use. */
+export const turnsTakenAhead = (series, team, dates) =>
+  occurrencesWhile(series, team, ({ date }) => dates.includes(date))
+    .map(({ date }) => date)
+    .filter((date) => !series.spentDates.includes(date));
+
+export const withEarlyDates = (series, earlyDates) => ({
+  ...series,
+  earlyDates,
+  spentDates: series.spentDates.filter((date) => earlyDates.includes(date)),
+});
+
+/** The next seven occurrences, with those that have a task already or were skipped. */
+export const scheduledOccurrences = (series, team) =>
+  occurrencesWhile(series, team, (_, index) => index < LIMITS.upcomingOccurrences);
 
 /** Fills in the fields that follow from the others: `nextRunAt` and `upcoming`. */
 export function withUpcoming(series, team) {
-  const next = occurrencesWhile(series, team, (_, index) => index < LIMITS.upcomingOccurrences);
+  const next = scheduledOccurrences(series, team);
   return {
     ...series,
     nextRunAt: next[0]?.dueAt ?? null,

@@ -11,7 +11,7 @@ import {
 import { invalid, Refusal } from '../refusal.js';
 import { refuseUnlessOwner } from '../tasks/permissions.js';
 import { reschedule } from './reschedule.js';
-import { leadingCount, turnAfter, turned, withUpcoming } from './schedule.js';
+import { turnAfter, turned, turnsTakenAhead, withUpcoming } from './schedule.js';
 
 const SCHEDULE_DEFAULTS = {
   weekdays: [],
@@ -120,6 +120,8 @@ function createSeries(existing, { recurrenceId, fields }, context) {
     // The latest date that has used its turn, and the later dates that have a task or were skipped.
     lastDate: null,
     earlyDates: [],
+    // The early dates that have used their turn ahead of time.
+    spentDates: [],
     createdBy: actorId,
     createdAt: now,
     updatedAt: now,
@@ -161,7 +163,8 @@ export function pauseAtTaskLimit(recurrence, { team, now }) {
 
 /** Clears from a template the people and labels that have left the team. */
 export function pruneSeries(recurrence, context) {
-  const taken = leadingCount(recurrence, context.team, recurrence.earlyDates);
+  // Who is next is judged at the first date that has no task yet.
+  const taken = turnsTakenAhead(recurrence, context.team, recurrence.earlyDates).length;
   const pruned = turned(withSeriesFields(turned(recurrence, taken), {}, context.team), -taken);
   if (changedKeys(recurrence.template, pruned.template).length === 0) return NO_CHANGE;
   return {

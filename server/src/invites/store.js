@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, LIMITS, Refusal } from '@shared-team-task/core';
+import { DAY_MS, LIMITS, pick, Refusal } from '@shared-team-task/core';
 import { randomCode } from '../auth/secrets.js';
 import { toIso } from '../time/iso.js';
 
@@ -10,26 +10,10 @@ const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const joinLink = (publicUrl, code) => `${publicUrl}/join?code=${code}`;
 
 /** An email invite's code goes only to that mailbox, so no record holds it. */
-export const inviteRecord = ({
-  id,
-  teamId,
-  kind,
-  email,
-  maxUses,
-  usesLeft,
-  expiresAt,
-  revokedAt,
-  createdBy,
-}) => ({
-  id,
-  teamId,
-  kind,
-  email,
-  maxUses,
-  usesLeft,
-  expiresAt: toIso(expiresAt),
-  revokedAt: toIso(revokedAt),
-  createdBy,
+export const inviteRecord = (invite) => ({
+  ...pick(invite, ['id', 'teamId', 'kind', 'email', 'maxUses', 'usesLeft', 'createdBy']),
+  expiresAt: toIso(invite.expiresAt),
+  revokedAt: toIso(invite.revokedAt),
 });
 
 export async function createInvite(team, { email = null, createdBy }) {

@@ -21,7 +21,7 @@ function offsetAt(timeZone, ms) {
 }
 
 /** The first instant at which the clocks show this time, or else the time by the clocks as they were. */
-function instantOf(timeZone, day, time) {
+export function instantOf(timeZone, day, time) {
   const wall = Date.parse(`${dateOf(day)}T${time}Z`);
   const byOffset = [day - 1, day + 2].map((near) => wall - offsetAt(timeZone, near * DAY));
   return byOffset.find((ms) => ms + offsetAt(timeZone, ms) === wall) ?? byOffset[0];
@@ -30,6 +30,14 @@ function instantOf(timeZone, day, time) {
 /** Days are counted from 1970. */
 export const dateOf = (day) => new Date(day * DAY).toISOString().slice(0, 10);
 export const dayOf = (ms) => Math.floor(ms / DAY);
+
+/** The days of 2027 around which the zone's clocks change. */
+export function daysNearClockChanges(timeZone) {
+  const days = Array.from({ length: 365 }, (_, index) => dayOf(Date.parse('2027-01-01')) + index);
+  return days.filter(
+    (day) => offsetAt(timeZone, (day - 1) * DAY) !== offsetAt(timeZone, (day + 2) * DAY),
+  );
+}
 
 export class ExpectedSeries {
   /** Day → `{ status, dueAt }`. */
