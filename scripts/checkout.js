@@ -21,7 +21,8 @@ const WEB_SOURCES = [
 export function run(command, args, { cwd = '.', env } = {}) {
   const { status } = spawnSync(command, args, {
     cwd: join(ROOT, cwd),
-    env: { ...process.env, ...env },
+    // An npm that prepares the checkout for a global install hands its --global down.
+    env: { ...process.env, npm_config_global: 'false', ...env },
     stdio: 'inherit',
     // npm and npx are batch files there.
     shell: process.platform === 'win32',
