@@ -8,7 +8,7 @@ import {
   everyRoute,
   furnishedCafe,
   registeredRoutes,
-  senderOf,
+  rightfulReplies,
   sendSample,
 } from './support/every-route.js';
 import { MONDAY_6AM, standInFor } from './support/stand-ins.js';
@@ -147,12 +147,6 @@ describe('access', () => {
 });
 
 test('each route serves the person with the least rights that the walk names', async (t) => {
-  const server = await standInFor(t);
-  const cafe = await furnishedCafe(server);
-  for (const sample of await everyRoute(server, cafe)) {
-    const sender = sample.endsSession
-      ? await signIn(server, 'Sam')
-      : senderOf(server, cafe, sample);
-    assert.equal((await sendSample(sender, sample)).status, 200, sample.route);
-  }
+  for (const { route, reply } of await rightfulReplies(await standInFor(t)))
+    assert.equal(reply.status, 200, route);
 });

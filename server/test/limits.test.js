@@ -39,6 +39,21 @@ test('a request body can be 64 KB and no more', async (t) => {
   assertRefusal(await sendPadded(64 * 1024 + 1), 'too_large', '64 KB');
 });
 
+test('input that would be slow to check is refused without being checked through', async (t) => {
+  const [mara] = await createTeam(await standInFor(t), ['Mara']);
+  const faultsOf = async (fields) =>
+    (await mara.tryAct('task.create', { taskId: randomUUID(), fields })).body.error.fields;
+
+  assert.deepEqual(Object.keys(await faultsOf({ title: 'Long', steps: Array(21_000).fill({}) })), [
+    'steps',
+  ]);
+  // Normalising a run of combining marks takes quadratic time.
+  assert.match(
+    (await faultsOf({ title: `a${'\u0301\u0316'.repeat(16_000)}` })).title,
+    /cannot be stored/,
+  );
+});
+
 test('a team takes 200 members, all from one network, and the one refused uses no seat', async (t) => {
   const server = await standInFor(t);
   const [mara] = await createTeam(server, ['Mara']);

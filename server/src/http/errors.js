@@ -2,7 +2,7 @@ import { invalid, Refusal } from '@shared-team-task/core';
 
 export const BODY_LIMIT_KB = 64;
 
-const CODES_BY_STATUS = {
+export const CODES_BY_STATUS = {
   400: ['invalid', 'wrong_code', 'limit_reached'],
   401: ['unauthenticated'],
   403: ['forbidden', 'not_a_member', 'sign_in_required', 'wrong_account'],

@@ -188,3 +188,16 @@ export const sendSample = (person, sample) =>
 /** The person with the least rights who may send a sample. */
 export const senderOf = (server, cafe, { who }) =>
   ({ anyone: apiClient(server.url), 'signed in': cafe.member })[who] ?? cafe[who];
+
+/** Sends every sample as the person whom it is meant for, and gives each with its `reply`. */
+export async function rightfulReplies(server) {
+  const cafe = await furnishedCafe(server);
+  const answered = [];
+  for (const sample of await everyRoute(server, cafe)) {
+    const sender = sample.endsSession
+      ? await signIn(server, 'Sam')
+      : senderOf(server, cafe, sample);
+    answered.push({ ...sample, reply: await sendSample(sender, sample) });
+  }
+  return answered;
+}
