@@ -64,7 +64,12 @@ test('an app on another origin may call every method, with a token but without c
 
 test('no file outside the web build is served', async (t) => {
   const { url } = await standInWithWebApp(t);
-  for (const path of ['/..%2fprivate.txt', '/_expo/%2e%2e%2f%2e%2e%2fprivate.txt', '/_expo/']) {
+  for (const path of [
+    '/..%2fprivate.txt',
+    '/_expo/%2e%2e%2f%2e%2e%2fprivate.txt',
+    '/_expo/',
+    '/%00',
+  ]) {
     const { status } = await fetch(url + path);
     assert.ok(status === 400 || status === 404, `${path} answered ${status}`);
   }
