@@ -24,7 +24,11 @@ export function prepared(build) {
     const parameters = compiled.parameters.map((each) =>
       each instanceof Slot ? values[each.name] : each,
     );
-    return (await executor.executeQuery({ ...compiled, parameters })).rows;
+    // SQLite answers in less time than Kysely's chain of promises takes, so it offers a way past that.
+    return (
+      db.runAtOnce?.(compiled.sql, parameters) ??
+      (await executor.executeQuery({ ...compiled, parameters })).rows
+    );
   };
 }
 

@@ -1,51 +1,80 @@
 import Database from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-// SQLite can roll a migration back, though Kysely does not assume so.
-class TransactionalDialect extends SqliteDialect {
+// A write holds the whole file, so SQLite has no row locks, and no words for them.
+class CompilerWithoutRowLocks extends SqliteQueryCompiler {
+  visitSelectModifier(node) {
+    if (node.modifier !== 'ForNoKeyUpdate') super.visitSelectModifier(node);
+  }
+}
+
+class Dialect extends SqliteDialect {
+  createQueryCompiler() {
+    return new CompilerWithoutRowLocks();
+  }
+
+  // SQLite can roll a migration back, though Kysely does not assume so.
   createAdapter() {
     return Object.create(new SqliteAdapter(), { supportsTransactionalDdl: { value: true } });
   }
 }
 
+/** The one connection, with its statements kept prepared. */
+function openConnection(file) {
+  const sqlite = new Database(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  // What undoes a savepoint would otherwise spill to a temporary file. No commit depends on it.
+  sqlite.pragma('temp_store = MEMORY');
+  // 4 MB. The system caches the file too, and the default of 16 MB is no faster.
+  sqlite.pragma('cache_size = -4000');
+  const statements = new LRUCache({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    run(sql, parameters = []) {
+      const statement = statements.memo(sql);
+      if (statement.reader) return statement.all(parameters);
+      statement.run(parameters);
+      return [];
+    },
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
+}
+
 /** Writes that arrive together share one commit, and so one fsync. A savepoint keeps each atomic. */
-function groupCommitter(kysely, sqlite, run) {
+function groupCommitter(connection, transaction) {
   let waiting = [];
 
   async function runInSavepoint(trx, { work }) {
-    run('savepoint work');
+    connection.run('savepoint work');
     try {
       return { value: await work(trx) };
     } catch (error) {
       // A full disk rolls back the whole transaction, and the writes before this one with it.
-      if (!sqlite.inTransaction) throw error;
-      run('rollback to work');
+      if (!connection.inTransaction) throw error;
+      connection.run('rollback to work');
       return { error };
     } finally {
-      if (sqlite.inTransaction) run('release work');
+      if (connection.inTransaction) connection.run('release work');
     }
   }
 
-  async function commitTogether(trx, writes) {
-    run('begin immediate');
-    try {
-      const results = [];
-      for (const write of writes) results.push(await runInSavepoint(trx, write));
-      run('commit');
-      return results;
-    } finally {
-      if (sqlite.inTransaction) run('rollback');
-    }
+  async function runAll(trx, writes) {
+    const results = [];
+    for (const write of writes) results.push(await runInSavepoint(trx, write));
+    return results;
   }
 
   async function flush() {
     const writes = waiting;
     waiting = [];
-    const results = await kysely
-      .connection()
-      .execute((trx) => commitTogether(trx, writes))
-      .catch((error) => writes.map(() => ({ error })));
+    const results = await transaction('begin immediate', (trx) => runAll(trx, writes)).catch(
+      (error) => writes.map(() => ({ error })),
+    );
     writes.forEach(({ resolve, reject }, index) => {
       const { value, error } = results[index];
       if (error) reject(error);
@@ -60,22 +89,31 @@ function groupCommitter(kysely, sqlite, run) {
 }
 
 export function openSqlite(file) {
-  const sqlite = new Database(file);
-  sqlite.pragma('journal_mode = WAL');
-  sqlite.pragma('synchronous = FULL');
-  const statements = new LRUCache({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
-  const database = {
-    prepare: (sql) => statements.memo(sql),
-    close: () => sqlite.close(),
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
-  };
-  const kysely = new Kysely({ dialect: new TransactionalDialect({ database }) });
+  const connection = openConnection(file);
+  const handle = (runAtOnce) =>
+    Object.assign(new Kysely({ dialect: new Dialect({ database: connection }) }), { runAtOnce });
+  // Queries on `kysely` wait for a transaction under way, which has `trx` to itself.
+  const kysely = handle((sql, values) =>
+    connection.inTransaction ? null : connection.run(sql, values),
+  );
+  const trx = handle(connection.run);
+
+  const transaction = (begin, work) =>
+    kysely.getExecutor().provideConnection(async () => {
+      connection.run(begin);
+      try {
+        const result = await work(trx);
+        connection.run('commit');
+        return result;
+      } finally {
+        if (connection.inTransaction) connection.run('rollback');
+      }
+    });
+
   return {
     kysely,
-    read: (work) => kysely.transaction().execute(work),
-    write: groupCommitter(kysely, sqlite, (sql) => statements.memo(sql).run()),
+    read: (work) => transaction('begin', work),
+    write: groupCommitter(connection, transaction),
     // One process serves a SQLite file, so there is nobody to tell or to hear from.
     announce() {},
     listen() {},

@@ -61,13 +61,13 @@ async function changesSince(db, state, since) {
 }
 
 /** What changed in a team after `cursor`, from one snapshot. Null if there is no such team. */
-export const readChanges = (database, { teamId, userId, cursor, now }) =>
+export const readChanges = (database, { teamId, readerIds, cursor, now }) =>
   database.read(async (db) => {
     const team = await readTeam(db, teamId);
     if (!team) return null;
     const since = servableSeq(cursor, team.state);
     // A stranger's request must not cost a full load.
-    if (since === null && !team.roster.memberById.has(userId)) return null;
+    if (since === null && !readerIds.some((id) => team.roster.memberById.has(id))) return null;
     const lists =
       since === null
         ? await everything(db, teamId, now)

@@ -8,20 +8,12 @@ export function createHub() {
   let isClosed = false;
 
   function wake(keys) {
-    const watched = keys.filter((key) => watchersByKey.has(key));
-    if (watched.length === 0) return;
-    // The writer's own reply leaves first.
-    setImmediate(() => {
-      const sharedReads = new Map();
-      for (const key of watched)
-        watchersByKey.get(key)?.forEach((watcher) => watcher(key, sharedReads));
-    });
+    for (const key of keys) watchersByKey.get(key)?.forEach((watcher) => watcher(key));
   }
 
   /**
    * Start watching before reading, so that no change falls in between. `next()` resolves at the first
-   * change since the last call, or with null once the watch has ended. Requests woken together get
-   * the same `sharedReads`, and so can read the change once for all.
+   * change since the last call, or with null once the watch has ended.
    */
   function watch({ teamId, userId, ms }) {
     if (watchersByKey.get(userId)?.size >= HELD_REQUESTS_PER_PERSON) {
@@ -33,8 +25,8 @@ export function createHub() {
     let news = null;
     let hasEnded = isClosed;
     let resume = () => {};
-    const watcher = (key, sharedReads) => {
-      news = { sharedReads, isPersonal: news?.isPersonal || key === userId };
+    const watcher = (key) => {
+      news = { isPersonal: news?.isPersonal || key === userId };
       resume();
     };
     const timer = setTimeout(end, ms);

@@ -2,7 +2,8 @@ import { invalid } from '@shared-team-task/core';
 import { findSession } from '../auth/sessions.js';
 import { queryOf } from '../http/query.js';
 import { requireRole } from '../teams/roster.js';
-import { changesJson, isEmpty, readChanges } from './changes.js';
+import { changesJson, isEmpty } from './changes.js';
+import { sharedReader } from './shared-reader.js';
 
 const LONGEST_WAIT_SECONDS = 25;
 
@@ -22,24 +23,21 @@ function feedQuery(request) {
 }
 
 export function feedRoutes(app, { database, clock, hub }) {
+  const readShared = sharedReader(database, clock);
+
   async function waitForChanges(request, { cursor, personal }, watch) {
     const { teamId } = request.params;
     const { userId, tokenHash } = request.session;
-    const read = () => readChanges(database, { teamId, userId, cursor, now: clock.now() });
-    const readShared = (reads) => {
-      const key = `${teamId} ${cursor}`;
-      if (!reads.has(key)) reads.set(key, read());
-      return reads.get(key);
-    };
+    const read = async () => requireRole(await readShared({ teamId, userId, cursor }), userId);
 
-    let changes = requireRole(await read(), userId);
+    let changes = await read();
     let { session } = request;
     // The session was read before the watch began, so a personal change may lie in between.
     if (watch && isEmpty(changes)) session = await findSession(database.kysely, tokenHash);
     while (watch && isEmpty(changes) && session.version === personal) {
       const news = await watch.next();
       if (!news) break;
-      changes = requireRole(await readShared(news.sharedReads), userId);
+      changes = await read();
       if (news.isPersonal) session = await findSession(database.kysely, tokenHash);
     }
     return changesJson(changes, session, clock.now());

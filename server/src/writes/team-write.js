@@ -7,13 +7,8 @@ import { saveTask } from '../tasks/store.js';
 import { loadRoster, rosterOf, TEAM_STATE } from '../teams/roster.js';
 import { toIso } from '../time/iso.js';
 
-// An update that changes nothing takes the row lock on both engines.
 const lockRow = prepared((db, $) =>
-  db
-    .updateTable('teams')
-    .set((eb) => ({ seq: eb.ref('seq') }))
-    .where('id', '=', $.teamId)
-    .returning(TEAM_STATE),
+  db.selectFrom('teams').select(TEAM_STATE).where('id', '=', $.teamId).forNoKeyUpdate(),
 );
 
 const updateCounters = prepared((db, $) =>

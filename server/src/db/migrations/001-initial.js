@@ -1,6 +1,6 @@
 // Times are epoch milliseconds, flags are 0 or 1, and JSON is text: the types that both engines share.
 // `seq` is the team's change counter when the row last changed.
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 
 const required = (column) => column.notNull();
 const TEXT = ['text', required];
@@ -109,10 +109,7 @@ const TABLES = {
       searchTitle: TEXT,
       body: TEXT,
     },
-    indexes: [
-      ['teamId', 'seq'],
-      ['teamId', 'status', 'sortAt', 'id'],
-    ],
+    indexes: [['teamId', 'seq']],
     sparseIndexes: [['remindAt'], ['recurrenceId', 'status', 'occurrenceDate']],
   },
   history: {
@@ -136,7 +133,8 @@ const TABLES = {
       deletedAt: OPTIONAL_NUMBER,
       body: TEXT,
     },
-    indexes: [['teamId', 'seq']],
+    // With `deletedAt`, a team's series can be counted without reading them.
+    indexes: [['teamId', 'seq', 'deletedAt']],
     sparseIndexes: [['nextRunAt']],
   },
   actions: {
@@ -191,11 +189,17 @@ const TABLES = {
   },
 };
 
+// SQLite keeps the other tables inside their primary key, which saves a page in every write.
+const TABLES_OF_LONG_ROWS = ['tasks', 'recurrences'];
+
 export async function up(db) {
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
   for (const [name, { key, columns, indexes = [], sparseIndexes = [] }] of Object.entries(TABLES)) {
     let table = db.schema.createTable(name);
     for (const [column, definition] of Object.entries(columns))
       table = table.addColumn(column, ...definition);
+    if (isSqlite && !TABLES_OF_LONG_ROWS.includes(name))
+      table = table.modifyEnd(sql`without rowid`);
     await table.addPrimaryKeyConstraint(`${name}_key`, key).execute();
 
     const index = (on) =>
@@ -206,6 +210,12 @@ export async function up(db) {
     for (const on of indexes) await index(on).execute();
     for (const on of sparseIndexes) await index(on).where(sql.ref(on[0]), 'is not', null).execute();
   }
+  // SQLite can search the titles in the index alone. PostgreSQL would read the rows all the same.
+  await db.schema
+    .createIndex('tasks_in_order')
+    .on('tasks')
+    .columns(['teamId', 'status', 'sortAt', 'id', ...(isSqlite ? ['searchTitle'] : [])])
+    .execute();
   await db.schema
     .createIndex('inbox_unread_ticks')
     .on('inbox')
