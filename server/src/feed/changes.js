@@ -1,5 +1,6 @@
 // Tasks and series are stored as JSON, so a reply is joined from their rows without parsing one.
 import { isListed, LIMITS } from '@shared-team-task/core';
+import { sql } from 'kysely';
 import { prepared } from '../db/prepared.js';
 import { liveSeries } from '../recurrence/store.js';
 import { labelRecord, readTeam } from '../teams/roster.js';
@@ -16,16 +17,22 @@ const changedTasks = changedIn('tasks', ['id', 'status', 'body']);
 const changedSeries = changedIn('recurrences', ['id', 'deletedAt', 'body']);
 const changedRemovals = changedIn('removals', ['id', 'kind']);
 
+// Joined by the database: 10,000 separate strings would outlive a collection and swell the heap.
 const tasksSince = prepared((db, $) =>
   db
     .selectFrom('tasks')
-    .select('body')
+    .select(sql`string_agg(body, ',')`.as('body'))
     .where('teamId', '=', $.teamId)
     .where('status', '=', $.status)
     .where('sortAt', '>=', $.from),
 );
 
-const jsonList = (rows) => `[${rows.map((row) => row.body).join()}]`;
+/** A JSON list in pieces, so that a long one is never copied on the heap. */
+const jsonList = (rows) => [
+  '[',
+  ...rows.flatMap(({ body }, index) => (index > 0 ? [',', body] : body)),
+  ']',
+];
 const idsOf = (rows) => rows.map((row) => row.id);
 const NOTHING_REMOVED = { members: [], categories: [], locations: [], tasks: [], recurrences: [] };
 
@@ -34,7 +41,7 @@ async function everything(db, teamId, now) {
   const done = await tasksSince(db, { teamId, status: 'done', from: now - LIMITS.recentlyDoneMs });
   const series = await liveSeries(db, teamId).select('body').execute();
   return {
-    tasks: jsonList(open.concat(done)),
+    tasks: jsonList([...open, ...done].filter(({ body }) => body !== null)),
     recurrences: jsonList(series),
     removed: NOTHING_REMOVED,
   };
@@ -97,6 +104,14 @@ function rosterChanges({ roster, since, state }, userId) {
   };
 }
 
+function bytesOf(pieces) {
+  const size = pieces.reduce((sum, piece) => sum + Buffer.byteLength(piece), 0);
+  const bytes = Buffer.allocUnsafe(size);
+  let offset = 0;
+  for (const piece of pieces) offset += bytes.write(piece, offset);
+  return bytes;
+}
+
 export function changesJson(changes, { userId, version }, now) {
   const head = JSON.stringify({
     cursor: cursorOf(changes.state),
@@ -107,5 +122,13 @@ export function changesJson(changes, { userId, version }, now) {
     ...rosterChanges(changes, userId),
     removed: changes.removed,
   });
-  return `${head.slice(0, -1)},"tasks":${changes.tasks},"recurrences":${changes.recurrences}}`;
+  const { tasks, recurrences } = changes;
+  return bytesOf([
+    head.slice(0, -1),
+    ',"tasks":',
+    ...tasks,
+    ',"recurrences":',
+    ...recurrences,
+    '}',
+  ]);
 }

@@ -51,7 +51,7 @@ export function feedRoutes(app, { database, clock, hub }) {
       hub.watch({ teamId: params.teamId, userId: session.userId, ms: query.waitMs });
     if (watch) reply.raw.once('close', watch.end);
     const json = await waitForChanges(request, query, watch);
-    reply.type('application/json');
+    reply.type('application/json; charset=utf-8');
     return json;
   });
 }
