@@ -25,7 +25,7 @@ export default defineConfig([
       'core/test/**',
       'mobile/test/**',
       '*.js',
-      'mobile/*.config.js',
+      'mobile/*.config.{js,cjs}',
     ],
     languageOptions: { globals: globals.node },
   },

@@ -1,0 +1,68 @@
+const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
+// The browser itself reports each refusal and each request made offline.
+const EXPECTED_NOISE = /^Failed to load resource/;
+
+const exactly = (name) => ({ name, exact: true });
+
+/** What a person does and sees, in the words on the screen. Screens underneath the top one are hidden. */
+function gestures(page) {
+  const text = (words) =>
+    page
+      .getByText(words, { exact: true })
+      .and(page.locator(':not([aria-hidden=true] *)'))
+      .filter({ visible: true });
+  const button = (name) => page.getByRole('button', exactly(name));
+  const card = (title) =>
+    page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+  const field = (label) =>
+    page
+      .getByLabel(label, { exact: true })
+      .and(page.locator('input, textarea'))
+      .filter({ visible: true });
+  return {
+    text,
+    button,
+    card,
+    field,
+    press: (name) => button(name).click(),
+    choose: (name) => page.getByRole('radio', exactly(name)).click(),
+    tick: (name) => page.getByRole('checkbox', { name }).click(),
+    flip: (name) => page.getByRole('switch', exactly(name)).click(),
+    enter: (label, value) => field(label).fill(value),
+    openTab: (name) => page.getByRole('tab', { name }).click(),
+    openCard: (title) => card(title).first().click(),
+    see: (words, options) => text(words).first().waitFor(options),
+    seeNo: (words) => text(words).waitFor({ state: 'detached' }),
+    goOffline: () => page.context().setOffline(true),
+    goOnline: () => page.context().setOffline(false),
+  };
+}
+
+/** Opens the app at `path`. With a `person` it starts signed in, as after an earlier visit. */
+export async function openPhone(
+  browser,
+  server,
+  person,
+  { path = '/', prepare, ...contextOptions } = {},
+) {
+  const session = person && {
+    name: 'v1.session',
+    value: JSON.stringify({ token: person.token, userId: person.id }),
+  };
+  const storageState = {
+    cookies: [],
+    origins: session ? [{ origin: server.url, localStorage: [session] }] : [],
+  };
+  const context = await browser.newContext({ ...PHONE, storageState, ...contextOptions });
+  const page = await context.newPage();
+  page.setDefaultTimeout(20_000);
+  const complaints = [];
+  page.on('pageerror', (error) => complaints.push(error.stack));
+  page.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type()) && !EXPECTED_NOISE.test(message.text()))
+      complaints.push(message.text());
+  });
+  await prepare?.(page);
+  await page.goto(server.url + path);
+  return Object.assign(page, gestures(page), { complaints });
+}

@@ -1,0 +1,40 @@
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import ErrorBoundary from './src/components/ErrorBoundary';
+import SessionNavigator from './src/navigation/SessionNavigator';
+import { colors, shadow, size } from './src/ui/theme';
+import ToastHost from './src/ui/ToastHost';
+
+export default function App() {
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        {/* At the very top of the window, where it needs no offset for headers or strips. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.column}>
+          <SafeAreaView edges={['top', 'left', 'right']} role="main" style={styles.fill}>
+            <ErrorBoundary>
+              <SessionNavigator />
+            </ErrorBoundary>
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colors.page },
+  column: {
+    ...shadow,
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    backgroundColor: colors.card,
+  },
+  fill: { flex: 1 },
+});

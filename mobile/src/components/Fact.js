@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import { colors, space } from '../ui/theme';
+import Words from '../ui/Words';
+
+/** A small icon and a few words on a card. */
+export default function Fact({ icon, text, color = colors.muted, isStrong }) {
+  return (
+    <Row style={styles.fact}>
+      <Icon icon={icon} size={15} color={color} />
+      <Words kind="caption" color={color} style={isStrong && styles.strong}>
+        {text}
+      </Words>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { gap: space.xs, maxWidth: '100%' },
+  strong: { fontWeight: '700' },
+});

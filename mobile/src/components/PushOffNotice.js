@@ -1,0 +1,20 @@
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+import { usePushStatus } from '../notifications/usePushes';
+import Button from '../ui/Button';
+import { Icons } from '../ui/icons';
+import Notice from '../ui/Notice';
+
+export default function PushOffNotice() {
+  if (!usePushStatus((status) => status.isOff)) return null;
+  return (
+    <Notice
+      icon={Icons.BellOff}
+      text="Notifications are off on this device, so reminders will not reach it. Your inbox still fills."
+    >
+      {Platform.OS !== 'web' && (
+        <Button label="Open phone settings" kind="link" onPress={() => openSettings()} />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccount, useProfile } from '../hooks/useAccount';
+import { goTo } from '../navigation/destination';
+import { teamIn } from '../stores/profileStore';
+import Button from '../ui/Button';
+import ButtonRow from '../ui/ButtonRow';
+import Notice from '../ui/Notice';
+import { space } from '../ui/theme';
+import Words from '../ui/Words';
+import { actionWords } from '../utils/taskWords';
+
+/** Says which change the server refused, and why. It stays until answered: the phone may be in a pocket. */
+export default function RefusalStrip() {
+  const { refusals } = useAccount();
+  const notices = useStore(refusals, (state) => state.notices);
+  const [notice] = notices;
+  const isOwner = useProfile((profile) => teamIn(profile, notice?.teamId)?.role === 'owner');
+  if (!notice) return null;
+
+  const { teamId, type, title, message, draft, reason } = notice;
+  const typed =
+    reason ??
+    (draft &&
+      !isOwner &&
+      [draft.values.notes, ...draft.values.steps.map((step) => step.text)].join('\n').trim());
+  const handleDraft = () => {
+    goTo({ teamId, name: 'TaskEditor', params: { draft, key: notice.name } });
+    refusals.dismiss(notice);
+  };
+
+  return (
+    <Notice tone="error" text={message} style={styles.strip}>
+      <Words numberOfLines={2}>Not saved · {actionWords(type, title)}</Words>
+      {typed ? (
+        <Words kind="caption" selectable numberOfLines={6}>
+          You wrote: {typed}
+        </Words>
+      ) : null}
+      <ButtonRow>
+        {draft && isOwner && <Button label="Reopen draft" onPress={handleDraft} />}
+        <Button
+          label={notices.length > 1 ? `OK (${notices.length - 1} more)` : 'OK'}
+          kind="dangerLink"
+          onPress={() => refusals.dismiss(notice)}
+        />
+      </ButtonRow>
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { borderRadius: 0, gap: space.xs, paddingBottom: space.xs },
+});

@@ -1,0 +1,108 @@
+import { useRoster } from '../hooks/useTeam';
+import { device } from '../services/device';
+import Choices from '../ui/Choices';
+import DateTimeInput from '../ui/DateTimeInput';
+import IconButton from '../ui/IconButton';
+import { Icons } from '../ui/icons';
+import Row from '../ui/Row';
+import Section from '../ui/Section';
+import SwitchRow from '../ui/SwitchRow';
+import Words from '../ui/Words';
+import { WEEKDAY_NAMES } from '../utils/taskWords';
+import { toggled } from '../utils/toggled';
+import { repeats } from './formValues';
+import NextDatesPreview from './NextDatesPreview';
+import TurnsInput from './TurnsInput';
+
+const KINDS = [
+  { value: 'never', label: 'Never' },
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekly', label: 'Weekly' },
+];
+const WEEKDAYS = WEEKDAY_NAMES.map((name, index) => ({
+  value: index + 1,
+  label: name.slice(0, 2),
+  spoken: name,
+}));
+
+export default function RepeatInput({ subject, form }) {
+  const { values, errors, change } = form;
+  const { timezone } = useRoster().team;
+  const isMadeToRepeat = Boolean(subject.task) && !subject.series;
+  // A due time that was already picked is most likely the time to repeat at.
+  const handleKind = (repeat) =>
+    change({ repeat, ...(!repeats(values) && values.dueTime && { timeOfDay: values.dueTime }) });
+
+  return (
+    <>
+      <Section title="Repeat" error={errors.weekdays}>
+        <Choices
+          label="Repeat"
+          options={KINDS.slice(subject.series ? 1 : 0)}
+          value={values.repeat}
+          onChange={handleKind}
+        />
+        {values.repeat === 'weekly' && (
+          <Choices
+            label="Weekdays"
+            isCompact
+            options={WEEKDAYS}
+            value={values.weekdays}
+            onChange={(day) => change({ weekdays: toggled(values.weekdays, day) })}
+          />
+        )}
+      </Section>
+      {repeats(values) && (
+        <>
+          <Section title="Due at" error={errors.timeOfDay}>
+            <DateTimeInput
+              mode="time"
+              label="Time of day"
+              value={values.timeOfDay}
+              onChange={(timeOfDay) => change({ timeOfDay })}
+            />
+            {timezone !== device.timezone() && (
+              <Words kind="caption">
+                This is {timezone} time, the team’s zone, not this device’s.
+              </Words>
+            )}
+          </Section>
+          <Section>
+            <TurnsInput form={form} />
+            <NextDatesPreview subject={subject} values={values} />
+            {isMadeToRepeat && (
+              <Words kind="caption">
+                This task stays. The repeats start on the day after it is due.
+              </Words>
+            )}
+            <SwitchRow
+              label="Replace unfinished"
+              hint="When the next is due, the old one counts as missed"
+              value={values.replaceUnfinished}
+              onChange={(replaceUnfinished) => change({ replaceUnfinished })}
+            />
+          </Section>
+          {!isMadeToRepeat && (
+            <Section title="Start date (optional)" error={errors.startsOn}>
+              <Row>
+                <DateTimeInput
+                  mode="date"
+                  label="Start date"
+                  value={values.startsOn}
+                  onChange={(startsOn) => change({ startsOn })}
+                />
+                {values.startsOn !== '' && (
+                  <IconButton
+                    icon={Icons.X}
+                    label="No start date"
+                    onPress={() => change({ startsOn: '' })}
+                  />
+                )}
+              </Row>
+            </Section>
+          )}
+        </>
+      )}
+    </>
+  );
+}

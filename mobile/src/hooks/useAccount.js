@@ -1,0 +1,18 @@
+import { createContext, use } from 'react';
+import { createStore, useStore } from 'zustand';
+
+export const AccountContext = createContext(null);
+
+/** The signed-in account; null on the signed-out screens. */
+export const useAccount = () => use(AccountContext);
+
+export const useProfile = (selector) => useStore(useAccount().profile, selector);
+
+// Signed out, nothing watches the network: each request reports its own failure.
+const UNWATCHED = createStore(() => ({ isConnected: true, isReachable: true }));
+
+export const useIsOffline = () =>
+  useStore(
+    useAccount()?.network ?? UNWATCHED,
+    (network) => !network.isConnected || !network.isReachable,
+  );

@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { offerAd } from '../ads/offerAd';
+import DeclineModal from '../components/DeclineModal';
+import SnoozeModal from '../components/SnoozeModal';
+import { ask, confirmDanger } from '../ui/questions';
+import { openSheet } from '../ui/sheets';
+import { showToast } from '../ui/toasts';
+import { deviceDate } from '../utils/teamZone';
+import { briefMomentWords } from '../utils/timeWords';
+import { useAccount } from './useAccount';
+import { useIsOwner, useTeamId } from './useTeam';
+
+const CLAIM_AND_TICK = {
+  title: 'Nobody has this task yet',
+  text: 'Claim it to tick off its steps.',
+  answers: [
+    { label: 'Claim and tick', value: true, kind: 'go' },
+    { label: 'Cancel', value: false },
+  ],
+};
+
+function deleteQuestion({ title, recurrenceId, status }) {
+  return recurrenceId && status === 'open'
+    ? {
+        title: `Skip “${title}” this once?`,
+        text: 'The other days stay as they are.',
+        yes: 'Skip this one',
+      }
+    : {
+        title: `Delete “${title}”?`,
+        text: 'It goes from everyone’s list, and cannot be brought back.',
+        yes: 'Delete task',
+      };
+}
+
+/** What a tap on each task button does. Those that ask first resolve with whether they went ahead. */
+export function useTaskActions() {
+  const [account, teamId, isOwner] = [useAccount(), useTeamId(), useIsOwner()];
+  return useMemo(() => {
+    const act = (task, ...actions) =>
+      account.act(
+        teamId,
+        actions.map((action) => ({ ...action, taskId: task.id })),
+        { title: task.title },
+      );
+    const reopen = (task) => act(task, { type: 'task.reopen' });
+    const tick = (step) => ({ type: 'step.set', stepId: step.id, done: !step.doneAt });
+
+    return {
+      accept: (task) => act(task, { type: 'task.accept' }),
+      claim: (task) => act(task, { type: 'task.claim' }),
+      reopen,
+      toggleStep: (task, step) => act(task, tick(step)),
+
+      done(task) {
+        act(task, { type: 'task.done' });
+        showToast(`Done: ${task.title}`, isOwner && { label: 'Undo', onPress: () => reopen(task) });
+        offerAd(account, teamId);
+      },
+
+      async claimAndTick(task, step) {
+        if (await ask(CLAIM_AND_TICK)) act(task, { type: 'task.claim' }, tick(step));
+      },
+
+      async snooze(task) {
+        const until = await openSheet(SnoozeModal, { dueAt: task.dueAt });
+        if (!until) return false;
+        act(task, { type: 'task.snooze', until });
+        showToast(`Snoozed until ${briefMomentWords(until, deviceDate(account.profile.now()))}`);
+        return true;
+      },
+
+      async decline(task) {
+        const reason = await openSheet(DeclineModal);
+        if (reason) act(task, { type: 'task.decline', reason });
+        return Boolean(reason);
+      },
+
+      async remove(task) {
+        const isConfirmed = await confirmDanger(deleteQuestion(task));
+        if (isConfirmed) act(task, { type: 'task.delete' });
+        return isConfirmed;
+      },
+    };
+  }, [account, teamId, isOwner]);
+}

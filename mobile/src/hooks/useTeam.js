@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { teamRequests } from '../services/teamRequests';
+import { teamIn } from '../stores/profileStore';
+import { useAccount, useProfile } from './useAccount';
+
+/** The board store of the team that the screens show. */
+export const BoardContext = createContext(null);
+
+export const useBoardStore = () => use(BoardContext);
+
+export const useBoard = (selector) => useStore(useBoardStore(), selector);
+
+export const useRoster = () => useBoard((board) => board.roster);
+
+const ignoreChanges = () => () => {};
+
+/** The whole board, for a list. A screen that is out of sight does no work until it returns. */
+export function useBoardWhileFocused() {
+  const store = useBoardStore();
+  return useSyncExternalStore(useIsFocused() ? store.subscribe : ignoreChanges, store.getState);
+}
+
+export const useTeamId = () => useBoardStore().getState().teamId;
+
+export function useIsOwner() {
+  const teamId = useTeamId();
+  return useProfile((profile) => teamIn(profile, teamId)?.role === 'owner');
+}
+
+export function useTeamRequests() {
+  const [account, teamId] = [useAccount(), useTeamId()];
+  return useMemo(() => teamRequests(account, teamId), [account, teamId]);
+}

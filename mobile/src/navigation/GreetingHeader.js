@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../hooks/useAccount';
+import { useTeamId } from '../hooks/useTeam';
+import { useTime } from '../hooks/useTime';
+import { teamIn } from '../stores/profileStore';
+import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
+import { Icons } from '../ui/icons';
+import Row from '../ui/Row';
+import Tappable from '../ui/Tappable';
+import { colors, space } from '../ui/theme';
+import Words from '../ui/Words';
+import { chooseTeam } from './chooseTeam';
+import Header from './Header';
+
+function greetingAt(now) {
+  const hour = new Date(now).getHours();
+  if (hour >= 4 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export default function GreetingHeader({ navigation }) {
+  const teamId = useTeamId();
+  const firstName = useProfile((profile) => profile.me.user.displayName.split(/\s/)[0]);
+  const teamName = useProfile((profile) => teamIn(profile, teamId)?.name);
+  const greeting = `${greetingAt(useTime().now)}, ${firstName}`;
+  return (
+    <Header
+      left={
+        <IconButton
+          icon={Icons.User}
+          label="Your profile"
+          iconSize={26}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <Tappable
+        aria-label={`${greeting}. ${teamName}. Switch team`}
+        onPress={chooseTeam}
+        style={styles.switcher}
+      >
+        <Words kind="title" numberOfLines={1}>
+          {greeting}
+        </Words>
+        <Row style={styles.team}>
+          <Words kind="strong" color={colors.accentStrong} numberOfLines={1}>
+            {teamName}
+          </Words>
+          <Icon icon={Icons.ChevronDown} size={16} color={colors.accentStrong} />
+        </Row>
+      </Tappable>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: { maxWidth: '100%', alignItems: 'center', gap: space.xs, paddingVertical: space.s },
+  team: {
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingBottom: space.xs,
+    borderBottomWidth: 2,
+    borderColor: colors.accent,
+  },
+});

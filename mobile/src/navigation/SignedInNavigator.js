@@ -1,0 +1,30 @@
+import ConnectionStrip from '../components/ConnectionStrip';
+import RefusalStrip from '../components/RefusalStrip';
+import { useAccount, useProfile } from '../hooks/useAccount';
+import { useDeviceSignals } from '../hooks/useDeviceSignals';
+import { BoardContext } from '../hooks/useTeam';
+import { usePushes } from '../notifications/usePushes';
+import NavigationFrame from './NavigationFrame';
+import { SCREEN_SETS } from './screenSets';
+
+function stageOf({ me, teamId }) {
+  if (!me) return 'connecting';
+  if (!me.user.displayName) return 'nameless';
+  return teamId ? 'inTeam' : 'teamless';
+}
+
+export default function SignedInNavigator() {
+  const account = useAccount();
+  const stage = useProfile(stageOf);
+  const teamId = useProfile((profile) => profile.teamId);
+  useDeviceSignals(account);
+  usePushes(account);
+
+  return (
+    <BoardContext value={teamId && account.boardOf(teamId)}>
+      <ConnectionStrip />
+      <RefusalStrip />
+      <NavigationFrame key={`${stage} ${teamId}`}>{SCREEN_SETS[stage]}</NavigationFrame>
+    </BoardContext>
+  );
+}

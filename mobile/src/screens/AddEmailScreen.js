@@ -1,0 +1,27 @@
+import MailedCodeForm from '../components/MailedCodeForm';
+import { useAccount } from '../hooks/useAccount';
+import { addEmail, requestAddEmailCode } from '../services/accountRequests';
+import Page from '../ui/Page';
+import { showToast } from '../ui/toasts';
+import Words from '../ui/Words';
+
+export default function AddEmailScreen({ navigation }) {
+  const account = useAccount();
+
+  async function handleCode(body) {
+    await addEmail(account, body);
+    showToast('Email added');
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Page>
+      <Words>With an email you can sign in on a new phone. Only your teams’ owners see it.</Words>
+      <MailedCodeForm
+        confirmLabel="Add email"
+        sendCode={(email) => requestAddEmailCode(account, email)}
+        verify={handleCode}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,84 @@
+import { cleanInviteCode, faultsIn, requestSchemas } from '@shared-team-task/core';
+import { useCallback, useState } from 'react';
+import WelcomeCard from '../components/WelcomeCard';
+import { useAccount } from '../hooks/useAccount';
+import { useForm } from '../hooks/useForm';
+import { useServerData } from '../hooks/useServerData';
+import { goTo } from '../navigation/destination';
+import { joinAsNewPerson, joinTeam, previewInvite } from '../services/accountRequests';
+import { device } from '../services/device';
+import Button from '../ui/Button';
+import { INPUT_KINDS } from '../ui/inputKinds';
+import Notice from '../ui/Notice';
+import TextField from '../ui/TextField';
+
+/** Looks a code up as soon as it is whole, so that a dead one says so before any name is typed. */
+function useInvitePreview(typed) {
+  const code = faultsIn(requestSchemas.joinPreview, { code: typed }).code
+    ? null
+    : cleanInviteCode(typed);
+  const read = useCallback(async () => code && previewInvite(code), [code]);
+  const { data, error, isCurrent } = useServerData(read, code);
+  return isCurrent ? { code, error, ...(!error && data) } : { code };
+}
+
+export default function JoinScreen({ navigation, route }) {
+  const account = useAccount();
+  // The same on every retry, so that a lost reply cannot use a second seat.
+  const [requestId] = useState(device.randomId);
+  const form = useForm({
+    schema: requestSchemas.join,
+    initialValues: {
+      code: route.params?.code ?? '',
+      requestId,
+      ...(!account && { displayName: '' }),
+    },
+    async submit(body) {
+      if (!account) return joinAsNewPerson(body);
+      await joinTeam(account, body);
+      return goTo({ name: 'Tabs', params: { screen: 'Home' } });
+    },
+  });
+  const invite = useInvitePreview(form.values.code);
+  const mustSignIn = !account && invite.hasAccount;
+
+  function handleSignIn() {
+    if (invite.code) goTo({ name: 'Join', params: { code: invite.code }, needsAccount: true });
+    navigation.popTo('Welcome');
+  }
+
+  return (
+    <WelcomeCard
+      title={invite.teamName ? `Join ${invite.teamName}` : 'Join a team'}
+      text={
+        invite.teamName
+          ? 'You are invited to share its tasks.'
+          : 'Enter the 8-character code, or paste the link.'
+      }
+    >
+      <TextField
+        label="Invite code"
+        autoFocus={!route.params?.code}
+        {...INPUT_KINDS.capitals}
+        {...form.field('code')}
+      />
+      {!account && !mustSignIn && (
+        <TextField label="Your name" {...INPUT_KINDS.name} {...form.field('displayName')} />
+      )}
+      <Notice tone="error" text={(form.problem ?? invite.error)?.message} />
+      <Notice
+        text={mustSignIn && 'This address has an account already. Sign in to join with it.'}
+      />
+      {!mustSignIn && (
+        <Button label="Join" isLarge isBusy={form.isSubmitting} onPress={form.handleSubmit} />
+      )}
+      {!account && (
+        <Button
+          label={mustSignIn ? 'Sign in' : 'I already have an account'}
+          kind={mustSignIn ? 'primary' : 'link'}
+          onPress={handleSignIn}
+        />
+      )}
+    </WelcomeCard>
+  );
+}

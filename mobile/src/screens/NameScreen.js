@@ -1,0 +1,22 @@
+import { requestSchemas } from '@shared-team-task/core';
+import OneFieldForm from '../components/OneFieldForm';
+import WelcomeCard from '../components/WelcomeCard';
+import { useAccount } from '../hooks/useAccount';
+import { INPUT_KINDS } from '../ui/inputKinds';
+
+export default function NameScreen() {
+  const { profile } = useAccount();
+  return (
+    <WelcomeCard title="What should we call you?" text="Your team sees this name on tasks.">
+      <OneFieldForm
+        name="displayName"
+        label="Your name"
+        autoFocus
+        schema={requestSchemas.profile}
+        button={{ label: 'Continue' }}
+        onSubmit={(displayName) => profile.change({ displayName })}
+        {...INPUT_KINDS.name}
+      />
+    </WelcomeCard>
+  );
+}

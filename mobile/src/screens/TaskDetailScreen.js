@@ -1,0 +1,91 @@
+import { isOverdue, offeredActions } from '@shared-team-task/core';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import AssigneesCard from '../components/AssigneesCard';
+import OwnerTaskButtons from '../components/OwnerTaskButtons';
+import StepsCard from '../components/StepsCard';
+import TaskButtons from '../components/TaskButtons';
+import TaskFacts from '../components/TaskFacts';
+import TaskHeading from '../components/TaskHeading';
+import TaskHistory from '../components/TaskHistory';
+import { useAccount } from '../hooks/useAccount';
+import { useServerData } from '../hooks/useServerData';
+import { useTaskActions } from '../hooks/useTaskActions';
+import { useBoard, useRoster, useTeamRequests } from '../hooks/useTeam';
+import { useTime } from '../hooks/useTime';
+import { subjectOf } from '../stores/queueStore';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import EmptyState from '../ui/EmptyState';
+import { Icons } from '../ui/icons';
+import ListRow from '../ui/ListRow';
+import Page from '../ui/Page';
+import Spinner from '../ui/Spinner';
+import Words from '../ui/Words';
+import { seriesWords } from '../utils/taskWords';
+
+/** The task from the board, or from the server if it was done too long ago to be there. */
+function useTask(taskId) {
+  const { readTask } = useTeamRequests();
+  const listed = useBoard((board) => board.taskById(taskId));
+  const stamp = useBoard((board) => board.storedStamp(taskId));
+  const isDeleted = useStore(useAccount().queue, ({ entries }) =>
+    entries.some((entry) => subjectOf(entry) === taskId && entry.action.type === 'task.delete'),
+  );
+  // An upcoming occurrence and an unsent task have no history on the server yet.
+  const isUnknownToServer = Boolean(listed) && !stamp;
+  const read = useCallback(
+    async () => (isUnknownToServer ? { history: [] } : readTask(taskId)),
+    [readTask, taskId, isUnknownToServer],
+  );
+  const { data, error, isCurrent } = useServerData(read, stamp);
+  const fetched = isCurrent && !error && !isDeleted ? data.task : undefined;
+  return { task: listed ?? fetched, history: data?.history, error: isCurrent ? error : undefined };
+}
+
+export default function TaskDetailScreen({ navigation, route }) {
+  const { userId } = useAccount();
+  const { facts, nameOf } = useRoster();
+  const time = useTime();
+  const actions = useTaskActions();
+  const { task, history, error } = useTask(route.params.taskId);
+  const series = useBoard((board) => board.seriesById.get(task?.recurrenceId));
+
+  if (!task && !error) return <Spinner />;
+  if (!task) {
+    return (
+      <EmptyState icon={error.isPassing ? Icons.CloudOff : Icons.Trash} title={error.message}>
+        <Button label="Back to the list" kind="link" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    );
+  }
+
+  const offered = offeredActions(task, { actorId: userId, now: time.now, team: facts });
+  const hasButtons = offered.accept || offered.done || offered.reopen;
+  const handleStep =
+    (offered.tick && actions.toggleStep) || (offered.claim && actions.claimAndTick);
+
+  return (
+    <Page footer={hasButtons && <TaskButtons task={task} offered={offered} />}>
+      <Card>
+        <TaskHeading task={task} />
+        <TaskFacts task={task} today={time.today} isLate={isOverdue(task, time.now)} />
+        {task.notes !== '' && <Words selectable>{task.notes}</Words>}
+        <Words kind="caption">Created by {nameOf(task.createdBy)}</Words>
+      </Card>
+      <StepsCard task={task} onToggle={handleStep} />
+      <AssigneesCard task={task} time={time} />
+      {series && (
+        <Card isList>
+          <ListRow
+            title="Repeats"
+            detail={seriesWords(series, nameOf)}
+            onPress={() => navigation.navigate('Series', { recurrenceId: series.id })}
+          />
+        </Card>
+      )}
+      {offered.edit && <OwnerTaskButtons task={task} series={series} />}
+      <TaskHistory history={history} isOffline={error?.isPassing} today={time.today} />
+    </Page>
+  );
+}

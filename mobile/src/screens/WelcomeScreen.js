@@ -1,0 +1,27 @@
+import { useStore } from 'zustand';
+import MailedCodeForm from '../components/MailedCodeForm';
+import WelcomeCard from '../components/WelcomeCard';
+import { requestSignInCode, signInWithCode } from '../services/accountRequests';
+import { session } from '../services/session';
+import Button from '../ui/Button';
+import Notice from '../ui/Notice';
+
+export default function WelcomeScreen({ navigation }) {
+  const wasExpired = useStore(session, (state) => state.wasExpired);
+  return (
+    <WelcomeCard title="Shared Team Task" text="One to-do list for your café, home or crew.">
+      <Notice
+        text={
+          wasExpired &&
+          'You were signed out. Sign in again, and any unsent changes will go through.'
+        }
+      />
+      <MailedCodeForm confirmLabel="Sign in" sendCode={requestSignInCode} verify={signInWithCode} />
+      <Button
+        label="Have an invite code?"
+        kind="tinted"
+        onPress={() => navigation.navigate('Join')}
+      />
+    </WelcomeCard>
+  );
+}

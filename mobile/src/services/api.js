@@ -1,0 +1,44 @@
+import { create } from 'axios';
+
+const TIMEOUT_MS = 15_000;
+
+/** `code` is the server's, or "offline" when no answer of the server's arrived. */
+export class ApiError extends Error {
+  constructor({ code, message, fields }, response) {
+    super(message);
+    this.code = code;
+    this.fields = fields;
+    this.status = response?.status;
+    this.retryAfterMs = Number(response?.headers['retry-after'] ?? 0) * 1000;
+  }
+
+  /** Whether the same request may succeed later. */
+  get isPassing() {
+    return this.code === 'offline' || this.status === 429 || this.status >= 500;
+  }
+
+  get isUnreachable() {
+    return this.code === 'offline' || this.code === 'unavailable';
+  }
+}
+
+export const offlineError = (response) =>
+  new ApiError(
+    { code: 'offline', message: 'This needs a connection. Try again when you are online.' },
+    response,
+  );
+
+/** Gives `request(method, path, { token, body, params, signal, timeout })`, which throws only ApiError. */
+export function createApi({ baseUrl, adapter }) {
+  const http = create({ baseURL: `${baseUrl}/api`, adapter, validateStatus: null });
+  return async (method, url, { token, body, timeout = TIMEOUT_MS, ...options } = {}) => {
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const response = await http
+      .request({ method, url, headers, data: body, timeout, ...options })
+      .catch(() => null);
+    // A Wi-Fi login page or a proxy may answer in the server's place, with any status.
+    const json = typeof response?.data === 'object' ? response.data : null;
+    if (json && response.status < 300) return json;
+    throw json?.error?.code ? new ApiError(json.error, response) : offlineError(response);
+  };
+}

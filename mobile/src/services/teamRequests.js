@@ -1,0 +1,32 @@
+/** The requests about one team that are not queued actions. Each needs a connection. */
+export function teamRequests({ request, profile, userId }, teamId) {
+  const at = (method, path, body) => request(method, `/teams/${teamId}${path}`, { body });
+  const thenRefresh = async (reply) => {
+    await reply;
+    await profile.refresh();
+  };
+  return {
+    change: (changes) => thenRefresh(at('PATCH', '', changes)),
+    remove: () => thenRefresh(at('DELETE', '')),
+    leave: () => thenRefresh(at('DELETE', `/members/${userId}`)),
+    setRole: (memberId, role) => at('PATCH', `/members/${memberId}`, { role }),
+    removeMember: (memberId) => at('DELETE', `/members/${memberId}`),
+    addLabel: (kind, name) => at('POST', `/${kind}`, { name }),
+    renameLabel: (kind, id, name) => at('PATCH', `/${kind}/${id}`, { name }),
+    deleteLabel: (kind, id) => at('DELETE', `/${kind}/${id}`),
+    readCode: () => at('GET', '/code'),
+    createCode: () => at('POST', '/code'),
+    revokeCode: () => at('DELETE', '/code'),
+    readInvites: () => at('GET', '/invites'),
+    invite: (pasted) =>
+      request('POST', `/teams/${teamId}/invites`, { body: { emails: [pasted] }, timeout: 45_000 }),
+    revokeInvite: (id) => at('DELETE', `/invites/${id}`),
+    readTask: (taskId) => at('GET', `/tasks/${taskId}`),
+    readSeriesHistory: (recurrenceId) => at('GET', `/recurrences/${recurrenceId}/history`),
+    readDoneTasks: (params) =>
+      request('GET', `/teams/${teamId}/tasks`, { params: { ...params, status: 'done' } }),
+  };
+}
+
+/** The place in the done tasks' pages that follows `task`. */
+export const pageAfter = (task) => task && `done.${Date.parse(task.completedAt)}.${task.id}`;

@@ -1,0 +1,41 @@
+import { createStore } from 'zustand/vanilla';
+import { subjectOf } from './queueStore.js';
+
+const PREFIX = 'refused/';
+
+/** The actions that the server refused, one notice per task, kept until the person has seen it. */
+export function createRefusalStore({ storage }) {
+  const store = createStore(() => ({ notices: [] }));
+  const without = (name) => store.getState().notices.filter((notice) => notice.name !== name);
+
+  return Object.assign(store, {
+    load: async () => store.setState({ notices: await storage.readAll(PREFIX) }),
+
+    async add(entry, { code, message }) {
+      const name = PREFIX + subjectOf(entry);
+      const earlier = store.getState().notices.find((notice) => notice.name === name);
+      // The first refusal is the cause of those that follow; the last text is what was typed last.
+      const notice = {
+        ...(earlier ?? {
+          name,
+          teamId: entry.teamId,
+          title: entry.title,
+          type: entry.action.type,
+          code,
+          message,
+        }),
+        actionIds: [...(earlier?.actionIds ?? []), entry.action.id],
+        draft: entry.draft ?? earlier?.draft,
+        reason: entry.action.reason ?? earlier?.reason,
+      };
+      store.setState({ notices: [...without(name), notice] });
+      // On a full device the notice is still shown, for as long as the app is open.
+      await storage.write([[name, notice]]).catch(() => {});
+    },
+
+    dismiss({ name }) {
+      store.setState({ notices: without(name) });
+      return storage.remove([name]);
+    },
+  });
+}

@@ -1,0 +1,144 @@
+// Everything that belongs to one signed-in person. Signing out drops it whole, so no reply, timer or
+// store of theirs can reach whoever comes next.
+import { parseAction } from '@shared-team-task/core';
+import { createStore } from 'zustand/vanilla';
+import { offlineError } from '../services/api.js';
+import { createBoardStore } from '../stores/boardStore.js';
+import { createProfileStore, PROFILE_NAME, teamIn } from '../stores/profileStore.js';
+import { createQueueStore, isUnsent } from '../stores/queueStore.js';
+import { createRefusalStore } from '../stores/refusalStore.js';
+import { accountStorage } from './accountStorage.js';
+import { startFeed } from './feed.js';
+import { startSender } from './sender.js';
+import { CACHE_PREFIX } from './teamCache.js';
+
+export async function openAccount({ userId, token }, { api, device, onUnauthenticated }) {
+  const storage = accountStorage(device.storage, userId);
+  const closing = new AbortController();
+  const network = createStore(() => ({ isConnected: true, isReachable: true }));
+  const boards = new Map();
+
+  async function request(
+    method,
+    path,
+    { isProbe = true, signal = closing.signal, ...options } = {},
+  ) {
+    try {
+      if (closing.signal.aborted) throw offlineError();
+      const reply = await api(method, path, { token, signal, ...options });
+      if (signal.aborted) throw offlineError();
+      setReachable(true);
+      return reply;
+    } catch (error) {
+      if (signal.aborted || closing.signal.aborted) throw error;
+      if (error.code === 'unauthenticated') onUnauthenticated();
+      else if (isProbe) setReachable(!error.isUnreachable);
+      throw error;
+    }
+  }
+
+  function setReachable(isReachable) {
+    if (isReachable === network.getState().isReachable) return;
+    network.setState({ isReachable });
+    if (isReachable) sender.retryNow();
+  }
+
+  function makeRoom() {
+    boards.forEach((board) => board.forgetCache());
+    return storage.clear(CACHE_PREFIX);
+  }
+
+  const profile = createProfileStore({ storage, request, device });
+  const queue = createQueueStore({ storage, makeRoom });
+  const refusals = createRefusalStore({ storage });
+  await Promise.all([profile.load(), queue.load(), refusals.load()]);
+  const sender = startSender({ queue, refusals, request, device, signal: closing.signal });
+
+  function boardOf(teamId) {
+    if (!boards.has(teamId))
+      boards.set(teamId, createBoardStore({ teamId, userId, queue, storage, device }));
+    return boards.get(teamId);
+  }
+
+  let isInForeground = true;
+  let stopFeed = () => {};
+
+  function restartFeed() {
+    stopFeed();
+    if (!isInForeground || closing.signal.aborted) return;
+    const { teamId } = profile.getState();
+    stopFeed = startFeed({ board: teamId && boardOf(teamId), profile, request, device });
+  }
+
+  function forgetTeam(teamId) {
+    boards.get(teamId)?.forgetCache();
+    storage.clear(`${CACHE_PREFIX}${teamId}/`);
+    queue
+      .getState()
+      .entries.filter((entry) => entry.teamId === teamId && !isUnsent(entry))
+      .forEach(queue.drop);
+  }
+
+  profile.subscribe((state, before) => {
+    if (state.teamId !== before.teamId) restartFeed();
+    if (state.me !== before.me)
+      before.me?.teams.filter(({ id }) => !teamIn(state, id)).forEach(({ id }) => forgetTeam(id));
+  });
+
+  /** Call on a reconnect or a push: whatever is waiting to retry goes now. */
+  function syncNow() {
+    restartFeed();
+    queue.load().then(sender.retryNow);
+  }
+
+  restartFeed();
+  const { teamId: firstTeamId } = profile.getState();
+  if (firstTeamId) await boardOf(firstTeamId).loaded;
+
+  return {
+    userId,
+    token,
+    storage,
+    network,
+    profile,
+    queue,
+    refusals,
+    request,
+    boardOf,
+    syncNow,
+
+    /** Queues actions, given without ids. `title` and `draft` serve the notice if one is refused. */
+    act(teamId, actions, { title, draft }) {
+      const parsed = actions.map((action) => parseAction({ id: device.randomId(), ...action }));
+      queue.add(parsed, { teamId, title, draft, at: new Date(profile.now()).toISOString() });
+      return parsed;
+    },
+
+    async discard(entry) {
+      await queue.drop(entry);
+      sender.retryNow();
+    },
+
+    setForeground(value) {
+      if (value === isInForeground) return;
+      isInForeground = value;
+      syncNow();
+    },
+
+    setConnected(isConnected) {
+      if (isConnected === network.getState().isConnected) return;
+      network.setState({ isConnected });
+      syncNow();
+    },
+
+    /** Stops all work. `wipe` is "all" at sign-out, or "cache" when the queue should await a new sign-in. */
+    async close(wipe) {
+      closing.abort();
+      stopFeed();
+      await queue.whenSaved();
+      storage.seal();
+      const prefixes = { all: [''], cache: [CACHE_PREFIX, PROFILE_NAME] }[wipe] ?? [];
+      await Promise.all(prefixes.map(storage.clear));
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { backoffMs, createSleeper } from './sleeper.js';
+
+const HOLD_SECONDS = 25;
+const FULL_LOAD_TIMEOUT_MS = 90_000;
+const REPLY_TIMEOUT_MS = 15_000;
+// Where requests are not held (no team, or a proxy cuts them short), the feed polls at this pace.
+const POLL_MS = 1000;
+const TEAMLESS_POLL_MS = 3000;
+
+/** Keeps `board` (null without a team) and the profile current, until the returned function is called. */
+export function startFeed({ board, profile, request, device }) {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const sleeper = createSleeper(device.schedule);
+  const personal = () => profile.getState().me?.personal;
+
+  /** Whether the reply brought anything. */
+  async function fetchChanges(wait) {
+    const since = board.cursor();
+    const changes = await request('GET', `/teams/${board.getState().teamId}/changes`, {
+      params: { since, wait, personal: personal() },
+      timeout: since ? REPLY_TIMEOUT_MS + wait * 1000 : FULL_LOAD_TIMEOUT_MS,
+      // A held request that breaks says nothing about the connection; the plain one after it does.
+      isProbe: wait === 0,
+      signal,
+    });
+    if (signal.aborted) return false;
+    profile.noteServerTime(changes.serverTime);
+    board.receive(changes);
+    const isPersonal = changes.personal !== personal();
+    if (isPersonal) await profile.refresh({ signal });
+    return isPersonal || changes.cursor !== since;
+  }
+
+  async function follow() {
+    await board.loaded;
+    await fetchChanges(0);
+    while (!signal.aborted) {
+      const started = device.now();
+      const hadNews = await fetchChanges(HOLD_SECONDS).catch((error) =>
+        error.code === 'offline' ? null : Promise.reject(error),
+      );
+      if (!hadNews && device.now() - started < POLL_MS) await sleeper.sleep(POLL_MS);
+      if (hadNews === null) return;
+    }
+  }
+
+  async function pollProfile() {
+    await profile.refresh({ signal });
+    if (!signal.aborted) await sleeper.sleep(TEAMLESS_POLL_MS);
+  }
+
+  async function run() {
+    let failures = 0;
+    while (!signal.aborted) {
+      try {
+        await (board ? follow() : pollProfile());
+        failures = 0;
+      } catch (error) {
+        // Removed, or the team is gone: the fresh profile moves the person on.
+        if (error.code === 'not_a_member') await profile.refresh({ signal }).catch(() => {});
+        failures += 1;
+        if (!signal.aborted) await sleeper.sleep(backoffMs(failures, error));
+      }
+    }
+  }
+
+  run();
+  return () => {
+    controller.abort();
+    sleeper.wake();
+  };
+}

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, discColors, radius } from './theme';
+import Words from './Words';
+
+function colorOf(id) {
+  const sum = Array.from(id).reduce((total, character) => total + character.charCodeAt(0), 0);
+  return discColors[sum % discColors.length];
+}
+
+/** A person's or a team's initial on their own colour. */
+export default function Disc({ id, name, diameter = 28, style }) {
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        { width: diameter, height: diameter, backgroundColor: colorOf(id) },
+        style,
+      ]}
+    >
+      <Words
+        kind="badge"
+        color={colors.onStrong}
+        allowFontScaling={false}
+        style={{ fontSize: diameter * 0.45 }}
+      >
+        {Array.from(name)[0].toUpperCase()}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+});

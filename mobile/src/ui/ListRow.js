@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import Icon from './Icon';
+import { Icons } from './icons';
+import Tappable from './Tappable';
+import { size, space } from './theme';
+import Words from './Words';
+
+/** A line of a list. With `onPress` it is a button, and ends in a chevron unless `after` is given. */
+export default function ListRow({
+  before,
+  title,
+  detail,
+  after,
+  onPress,
+  color,
+  ...tappableProps
+}) {
+  const Line = onPress ? Tappable : View;
+  return (
+    <Line style={styles.row} {...(onPress && { onPress, ...tappableProps })}>
+      {before}
+      <View style={styles.words}>
+        <Words color={color}>{title}</Words>
+        {detail ? <Words kind="caption">{detail}</Words> : null}
+      </View>
+      {after ?? (onPress && <Icon icon={Icons.ChevronRight} />)}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+});

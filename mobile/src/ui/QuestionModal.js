@@ -1,0 +1,14 @@
+import Button from './Button';
+import SheetBody from './SheetBody';
+import Words from './Words';
+
+export default function QuestionModal({ title, text, answers, close }) {
+  return (
+    <SheetBody title={title}>
+      {text && <Words>{text}</Words>}
+      {answers.map(({ label, value, kind = 'tinted' }) => (
+        <Button key={label} label={label} kind={kind} isLarge onPress={() => close(value)} />
+      ))}
+    </SheetBody>
+  );
+}

@@ -1,0 +1,19 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { size, space } from './theme';
+import Words from './Words';
+
+export default function SheetBody({ title, children }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Words kind="title" role="heading" style={styles.title}>
+        {title}
+      </Words>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.m, padding: space.l },
+  title: { marginVertical: space.xs, marginRight: size.target },
+});

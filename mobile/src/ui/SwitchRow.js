@@ -1,0 +1,35 @@
+import { Pressable, StyleSheet, Switch } from 'react-native';
+import Row from './Row';
+import { colors, size } from './theme';
+import Words from './Words';
+
+export default function SwitchRow({ label, hint, value, onChange, isCompact }) {
+  return (
+    <Row>
+      {/* The words widen the switch's target for a thumb; a screen reader has the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={[styles.words, !isCompact && styles.wide]}
+      >
+        <Words kind={isCompact ? 'caption' : 'body'}>{label}</Words>
+        {hint && <Words kind="caption">{hint}</Words>}
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ false: colors.switchOff, true: colors.accentStrong }}
+        thumbColor={colors.card}
+        activeThumbColor={colors.card}
+        hitSlop={size.target / 4}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { minHeight: size.target, justifyContent: 'center' },
+  wide: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import Button from './Button';
+import { colors, radius, size, space } from './theme';
+import Words from './Words';
+
+function PlainToast({ isVisible, text1, props: { action, isError }, hide }) {
+  if (!isVisible) return null;
+  const handleAction = () => {
+    hide();
+    action.onPress();
+  };
+  return (
+    <View role="status" aria-live="polite" style={[styles.toast, isError && styles.error]}>
+      <Words numberOfLines={isError ? undefined : 2} style={styles.text}>
+        {text1}
+      </Words>
+      {action && <Button kind="link" label={action.label} onPress={handleAction} />}
+    </View>
+  );
+}
+
+// The library renders a "success" toast before any is shown.
+const TYPES = { plain: (props) => <PlainToast {...props} />, success: () => null };
+
+export default function ToastHost() {
+  return <Toast config={TYPES} topOffset={useSafeAreaInsets().top + space.s} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '92%',
+    maxWidth: size.column,
+    minHeight: size.primary,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    borderLeftWidth: 5,
+    borderColor: colors.accent,
+    backgroundColor: colors.card,
+    boxShadow: '0 2px 12px rgba(0, 0, 0, 0.25)',
+    // A tap goes through to the header underneath, unless it is on the button.
+    pointerEvents: 'box-none',
+  },
+  error: { borderColor: colors.danger },
+  text: { flex: 1, padding: space.m, pointerEvents: 'none' },
+});

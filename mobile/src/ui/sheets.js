@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+
+export const useSheets = create(() => ({ waiting: [] }));
+
+let lastKey = 0;
+
+/**
+ * Shows `Content` in the app's one sheet, after any that is open. It gets `props` and `close(result)`.
+ * Resolves with the result only once the sheet has gone, when it is safe to navigate or sign out.
+ */
+export const openSheet = (Content, props = {}, { isFullScreen = false } = {}) =>
+  new Promise((resolve) => {
+    lastKey += 1;
+    const sheet = { key: lastKey, Content, props, isFullScreen, resolve };
+    useSheets.setState(({ waiting }) => ({ waiting: [...waiting, sheet] }));
+  });
+
+export function finishSheet(sheet, result) {
+  useSheets.setState(({ waiting }) => ({ waiting: waiting.filter((each) => each !== sheet) }));
+  sheet.resolve(result);
+}
+
+export const dropSheets = () => useSheets.getState().waiting.forEach((sheet) => finishSheet(sheet));

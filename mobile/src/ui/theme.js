@@ -1,0 +1,64 @@
+export const colors = {
+  accent: '#4FB6B8',
+  // For teal text and under white text, where the lighter teal has too little contrast.
+  accentStrong: '#1B7779',
+  accentTint: '#E6F4F4',
+  page: '#F7F7F7',
+  card: '#FFFFFF',
+  line: '#E0E0E0',
+  text: '#333333',
+  muted: '#666666',
+  onStrong: '#FFFFFF',
+  go: '#5FC994',
+  warm: '#FFB65C',
+  warmTint: '#FFF3E0',
+  warmStrong: '#8A5200',
+  danger: '#C92A2A',
+  dangerTint: '#FFE5E5',
+  gold: '#B8860B',
+  switchOff: '#8F8F8F',
+  backdrop: '#000000',
+};
+
+export const discColors = [
+  '#C0392B',
+  '#3949AB',
+  '#7E57C2',
+  '#00796B',
+  '#AD1457',
+  '#6D4C41',
+  '#1565C0',
+  '#2E7D32',
+  '#B45309',
+  '#455A64',
+];
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
+
+export const radius = { card: 8, input: 10, button: 12, panel: 16, sheet: 20, round: 999 };
+
+export const size = { target: 48, input: 50, primary: 52, floating: 60, column: 560 };
+
+export const shadow = { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.12)' };
+
+export const pressed = { opacity: 0.6 };
+
+export const typeScale = {
+  headline: { fontSize: 22 },
+  title: { fontSize: 20 },
+  body: { fontSize: 16 },
+  strong: { fontSize: 15, fontWeight: '600' },
+  label: { fontSize: 14, fontWeight: '600', color: colors.muted },
+  caption: { fontSize: 13, color: colors.muted },
+  badge: { fontSize: 12, fontWeight: '700' },
+};
+
+/** The box of every input, picker and dropdown. */
+export const inputBox = {
+  minHeight: size.input,
+  paddingHorizontal: space.m,
+  borderRadius: radius.input,
+  borderWidth: 1,
+  borderColor: colors.line,
+  backgroundColor: colors.card,
+};

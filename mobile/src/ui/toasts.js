@@ -1,0 +1,13 @@
+import Toast from 'react-native-toast-message';
+
+/** `action` is an optional { label, onPress }. */
+export const showToast = (text, action) =>
+  Toast.show({
+    type: 'plain',
+    text1: text,
+    props: { action },
+    visibilityTime: action ? 5000 : 2500,
+  });
+
+export const showErrorToast = ({ message }) =>
+  Toast.show({ type: 'plain', text1: message, props: { isError: true }, visibilityTime: 6000 });
