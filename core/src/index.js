@@ -1,7 +1,7 @@
 export { applyAction, followTeamCalendar, pruneTask } from './apply-action.js';
 export { addDays, fixedOffsetZone, weekdayOf } from './days.js';
 export { historyText, inboxText, joinWords } from './event-text.js';
-export { changedKeys, pick } from './fields.js';
+export { changedKeys, pick, TEMPLATE_DEFAULTS } from './fields.js';
 export {
   ACTION_TYPES,
   declineSchema,

@@ -8,17 +8,13 @@ import {
   seriesFaults,
   seriesFieldsSchema,
   taskFieldsSchema,
+  TEMPLATE_DEFAULTS,
 } from '@shared-team-task/core';
 import { atDeviceTime, deviceDate, deviceTime } from '../utils/teamZone';
 
 const BLANK = {
   title: '',
-  notes: '',
-  categoryId: null,
-  locationId: null,
-  priority: 'normal',
-  assigneeIds: [],
-  steps: [],
+  ...TEMPLATE_DEFAULTS,
   dueDate: '',
   dueTime: '',
   repeat: 'never',
