@@ -8,7 +8,7 @@ import Words from '../ui/Words';
 const WIDTH = 104;
 
 /** Swiping to the left does the row's quick action. There is always a button for it too. */
-export default function SwipeRow({ label, onSwipe, children }) {
+export default function SwipeRow({ label, onSwipe, onDragChange, children }) {
   const renderAction = () => (
     <View aria-hidden style={styles.action}>
       <Icon icon={Icons.Check} color={colors.accentStrong} />
@@ -24,7 +24,9 @@ export default function SwipeRow({ label, onSwipe, children }) {
   return (
     <Swipeable
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => onDragChange(true)}
       onSwipeableOpen={handleOpen}
+      onSwipeableClose={() => onDragChange(false)}
       rightThreshold={WIDTH * 0.8}
       overshootRight={false}
       containerStyle={styles.container}

@@ -1,5 +1,5 @@
 import { assignmentOf, holderIdsOf, isHeldBy, isUnclaimed } from '@shared-team-task/core';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../hooks/useAccount';
 import Button from '../ui/Button';
@@ -22,12 +22,14 @@ const BUTTONS = {
 /** `buttons` names entries of BUTTONS, joined by commas: a string, so that `memo` can compare it. */
 function TaskCard({ task, today, isLate, isSnoozed, isQuiet, isOnMyList, buttons, onAction }) {
   const { userId } = useAccount();
+  // In a browser, letting go of a drag also clicks the card.
+  const [isDragged, setDragged] = useState(false);
   const holderIds = task.status === 'open' ? holderIdsOf(task) : [];
   const quickAction = (isUnclaimed(task) && 'claim') || (isHeldBy(task, userId) && 'done');
 
   const card = (
     <View testID="task-card" style={[styles.card, isQuiet && styles.quiet, isLate && styles.late]}>
-      <Tappable onPress={() => onAction('open', task)} style={styles.summary}>
+      <Tappable onPress={() => !isDragged && onAction('open', task)} style={styles.summary}>
         <TaskHeading task={task} isQuiet={isQuiet} maxLines={3} />
         <Row>
           <TaskFacts
@@ -59,7 +61,11 @@ function TaskCard({ task, today, isLate, isSnoozed, isQuiet, isOnMyList, buttons
 
   if (isQuiet || !quickAction) return card;
   return (
-    <SwipeRow label={BUTTONS[quickAction].label} onSwipe={() => onAction(quickAction, task)}>
+    <SwipeRow
+      onDragChange={setDragged}
+      label={BUTTONS[quickAction].label}
+      onSwipe={() => onAction(quickAction, task)}
+    >
       {card}
     </SwipeRow>
   );
