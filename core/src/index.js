@@ -14,6 +14,7 @@ export { faultsIn, parse } from './input/parse.js';
 export { requestSchemas } from './input/request-schemas.js';
 export { cleanInviteCode, foldForSearch, isBlank, splitSteps } from './input/text.js';
 export * as values from './input/values.js';
+export { whyInviteEnded } from './invites.js';
 export * from './limits.js';
 export { invalid, Refusal } from './refusal.js';
 export { runDueOccurrences } from './series/run-due.js';

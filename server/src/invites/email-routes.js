@@ -13,8 +13,8 @@ import {
   findInvite,
   INVITE_LIFETIME_MS,
   inviteRecord,
-  isUsable,
   joinLink,
+  pendingInvites,
   updateInvite,
 } from './store.js';
 
@@ -23,17 +23,6 @@ const DAILY_MAILS = {
   windowMs: DAY_MS,
   message: 'You can send at most 100 invites a day.',
 };
-
-const pendingInvites = (db, teamId, now) =>
-  db
-    .selectFrom('invites')
-    .selectAll()
-    .where('teamId', '=', teamId)
-    .where('kind', '=', 'email')
-    .where(isUsable(now))
-    .orderBy('seq', 'desc')
-    .orderBy('email')
-    .execute();
 
 const hasMemberAt = ({ members }, address) => members.some(({ email }) => email === address);
 

@@ -13,7 +13,7 @@ import { preparedUpsert } from '../db/prepared.js';
 import { createUser, findUser, findUserByEmail, updateUser, userRecord } from '../people/users.js';
 import { addMember } from '../teams/membership.js';
 import { knownTimezone } from '../time/zones.js';
-import { findInvite, isUsable, refuseUnusable, updateInvite } from './store.js';
+import { findInvite, refuseUnusable, updateInvite } from './store.js';
 
 const UNKNOWN_CODES = { limit: 20, windowMs: 10 * MINUTE_MS };
 const RETRY_MEMORY_MS = HOUR_MS;
@@ -58,7 +58,6 @@ async function admit(team, invite, user) {
     .set({ usesLeft: 0 })
     .where('teamId', '=', team.id)
     .where('email', '=', user.email)
-    .where(isUsable(team.write.now))
     .execute();
   await addMember(team, user.id, 'member');
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, LIMITS, pick, Refusal } from '@shared-team-task/core';
+import { DAY_MS, LIMITS, pick, Refusal, whyInviteEnded } from '@shared-team-task/core';
 import { randomCode } from '../auth/secrets.js';
 import { toIso } from '../time/iso.js';
 
@@ -51,38 +51,52 @@ export const updateInvite = (db, id, changes) =>
 export const deleteInvitesTo = (db, email) =>
   db.deleteFrom('invites').where('email', '=', email).execute();
 
-/** The where-clause of invites that still let someone in. */
-export const isUsable = (now) => (eb) =>
-  eb.and([eb('revokedAt', 'is', null), eb('expiresAt', '>', now), eb('usesLeft', '>', 0)]);
+const whyEnded = (invite, now) => whyInviteEnded(inviteRecord(invite), toIso(now));
 
-export function refuseUnusable({ revokedAt, expiresAt, usesLeft, kind }, now) {
-  if (revokedAt !== null) throw new Refusal('code_revoked', 'Code revoked');
-  if (expiresAt <= now) throw new Refusal('code_expired', 'Code expired');
-  if (usesLeft > 0) return;
-  throw kind === 'code'
-    ? new Refusal('code_used_up', 'Code used up')
-    : new Refusal('code_already_used', 'Code already used');
+const usableAmong = async (query, now) =>
+  (await query.selectAll('invites').execute()).filter((invite) => !whyEnded(invite, now));
+
+export function refuseUnusable(invite, now) {
+  const reason = whyEnded(invite, now);
+  if (reason === 'revoked') throw new Refusal('code_revoked', 'Code revoked');
+  if (reason === 'expired') throw new Refusal('code_expired', 'Code expired');
+  if (reason === 'usedUp') {
+    throw invite.kind === 'code'
+      ? new Refusal('code_used_up', 'Code used up')
+      : new Refusal('code_already_used', 'Code already used');
+  }
 }
 
-export const invitesAwaiting = (db, email, now) =>
-  db
+/** A team's email invites that can still be used, newest first. */
+export const pendingInvites = (db, teamId, now) =>
+  usableAmong(
+    db
+      .selectFrom('invites')
+      .where('teamId', '=', teamId)
+      .where('kind', '=', 'email')
+      .orderBy('seq', 'desc')
+      .orderBy('email'),
+    now,
+  );
+
+/** The invites that the Home of the person with this address shows. */
+export async function invitesAwaiting(db, email, now) {
+  const query = db
     .selectFrom('invites')
     .innerJoin('teams', 'teams.id', 'invites.teamId')
-    .select(['invites.id', 'teamId', 'teams.name as teamName'])
+    .select('teams.name as teamName')
     .where('email', '=', email)
     .where('dismissedAt', 'is', null)
-    .where(isUsable(now))
-    .orderBy('expiresAt')
-    .execute();
+    .orderBy('expiresAt');
+  return (await usableAmong(query, now)).map((row) => pick(row, ['id', 'teamId', 'teamName']));
+}
 
 /** The accounts whose Home shows an invite to this team. */
-export const inviteeIdsOf = async (db, teamId, now) =>
-  (
-    await db
-      .selectFrom('invites')
-      .innerJoin('users', 'users.email', 'invites.email')
-      .select('users.id')
-      .where('teamId', '=', teamId)
-      .where(isUsable(now))
-      .execute()
-  ).map((user) => user.id);
+export async function inviteeIdsOf(db, teamId, now) {
+  const query = db
+    .selectFrom('invites')
+    .innerJoin('users', 'users.email', 'invites.email')
+    .select('users.id as userId')
+    .where('teamId', '=', teamId);
+  return (await usableAmong(query, now)).map(({ userId }) => userId);
+}
