@@ -39,6 +39,7 @@ const STAGES = {
       postgres.destroy();
     }
   },
+  sync: () => nodeTests('mobile/test/sync'),
   app: () => run('npx', ['jest', '--forceExit'], { cwd: 'mobile' }),
   bundles() {
     const folder = mkdtempSync(join(tmpdir(), 'shared-team-task-bundles-'));

@@ -18,6 +18,7 @@ export const device = {
   storage: AsyncStorage,
   secrets,
   randomId,
+  random: Math.random,
   now: () => Date.now(),
   schedule: scheduleTimeout,
   timezone: () => getCalendars()[0].timeZone ?? 'UTC',

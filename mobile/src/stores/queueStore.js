@@ -18,7 +18,7 @@ function isReached(entry, cursor) {
   return !isUnsent(entry) && wanted.epoch === have.epoch && wanted.counter <= have.counter;
 }
 
-export function createQueueStore({ storage, makeRoom }) {
+export function createQueueStore({ storage, makeRoom, device }) {
   const store = createStore(() => ({ entries: [], unsent: [], isUnsaved: false, stuck: null }));
   const entries = () => store.getState().entries;
   const publish = (next) => store.setState({ entries: next, unsent: next.filter(isUnsent) });
@@ -60,7 +60,7 @@ export function createQueueStore({ storage, makeRoom }) {
     add(actions, details) {
       const added = actions.map((action, index) => {
         // Never lower than before, whatever the device's clock does.
-        lastOrder = Math.max(lastOrder + 1, Date.now());
+        lastOrder = Math.max(lastOrder + 1, device.now());
         return {
           ...details,
           name: PREFIX + action.id,

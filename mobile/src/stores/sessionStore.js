@@ -5,7 +5,7 @@ import { openAccount } from '../sync/account.js';
 /**
  * The one state that decides what the app shows: starting, signed out (`account` null) or signed in.
  * `device` is all that the sync code needs of the platform: { baseUrl, adapter, storage, secrets,
- * randomId, now, schedule, timezone }.
+ * randomId, random, now, schedule, timezone }.
  */
 export function createSessionStore(device) {
   const store = createStore(() => ({ isStarting: true, account: null, wasExpired: false }));

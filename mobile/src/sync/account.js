@@ -49,7 +49,7 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
   }
 
   const profile = createProfileStore({ storage, request, device });
-  const queue = createQueueStore({ storage, makeRoom });
+  const queue = createQueueStore({ storage, makeRoom, device });
   const refusals = createRefusalStore({ storage });
   await Promise.all([profile.load(), queue.load(), refusals.load()]);
   const sender = startSender({ queue, refusals, request, device, signal: closing.signal });

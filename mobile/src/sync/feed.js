@@ -60,7 +60,7 @@ export function startFeed({ board, profile, request, device }) {
         // Removed, or the team is gone: the fresh profile moves the person on.
         if (error.code === 'not_a_member') await profile.refresh({ signal }).catch(() => {});
         failures += 1;
-        if (!signal.aborted) await sleeper.sleep(backoffMs(failures, error));
+        if (!signal.aborted) await sleeper.sleep(backoffMs(failures, error, device.random));
       }
     }
   }

@@ -26,7 +26,7 @@ export function startSender({ queue, refusals, request, device, signal }) {
         failures += 1;
         if (failures >= FAILURES_BEFORE_STUCK && isOwnFault(error))
           queue.setState({ stuck: entry.name });
-        await sleeper.sleep(backoffMs(failures, error));
+        await sleeper.sleep(backoffMs(failures, error, device.random));
         return;
       }
       await refusals.add(entry, error);

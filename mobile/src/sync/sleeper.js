@@ -2,10 +2,10 @@ const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 10_000;
 
 /** Jittered, so that a team's phones do not all return to the server at the same instant. */
-export const backoffMs = (failures, { retryAfterMs = 0 }) =>
+export const backoffMs = (failures, { retryAfterMs = 0 }, random) =>
   Math.max(
     retryAfterMs,
-    Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.5 + Math.random() / 2),
+    Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.5 + random() / 2),
   );
 
 export function scheduleTimeout(callback, ms) {

@@ -1,0 +1,33 @@
+// `npm run simulate` runs 100 seeds of 1,000 actions; `npm run simulate -- --seed 7` repeats one.
+import { register } from 'node:module';
+import { parseArgs } from 'node:util';
+
+const { values } = parseArgs({
+  options: {
+    seed: { type: 'string' },
+    seeds: { type: 'string', default: '100' },
+    actions: { type: 'string', default: '1000' },
+    'without-duplicate-check': { type: 'boolean' },
+  },
+});
+if (values['without-duplicate-check'])
+  register('./simulation/removeDuplicateCheck.js', import.meta.url);
+const { runSeed } = await import('./simulation/runSeed.js');
+
+const seeds = values.seed
+  ? [values.seed]
+  : Array.from({ length: Number(values.seeds) }, (_, index) => String(index + 1));
+
+const totals = {};
+for (const seed of seeds) {
+  try {
+    const { counts, troubles, trace } = await runSeed(seed, Number(values.actions));
+    console.log(`seed ${seed}: passed, ${counts.actions} actions, trace ${trace.slice(0, 12)}`);
+    for (const [name, count] of Object.entries({ ...counts, ...troubles }))
+      totals[name] = (totals[name] ?? 0) + count;
+  } catch (error) {
+    console.error(`seed ${seed}: FAILED`, error);
+    process.exitCode = 1;
+  }
+}
+console.table(totals);
