@@ -56,6 +56,7 @@ export function createBoardStore({ teamId, userId, queue, storage, device }) {
 
   return Object.assign(store, {
     loaded,
+    cache,
     cursor: () => confirmed.cursor,
     forgetCache: cache.forget,
 
