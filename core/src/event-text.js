@@ -22,7 +22,7 @@ export const joinWords = (words) =>
     ? words.join('')
     : `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
 
-function sentence({ type, detail }, { actor, task, people }) {
+function sentence({ type, detail }, { actor, task, inTask, people }) {
   switch (type) {
     case 'created':
       return people ? `${actor} assigned ${task} to ${people}` : `${actor} created ${task}`;
@@ -39,9 +39,9 @@ function sentence({ type, detail }, { actor, task, people }) {
     case 'unclaimed':
       return `Nobody is left on ${task}, so it is unclaimed`;
     case 'stepDone':
-      return `${actor} ticked “${detail.step}” in ${task}`;
+      return `${actor} ticked “${detail.step}”${inTask}`;
     case 'stepUndone':
-      return `${actor} unticked “${detail.step}” in ${task}`;
+      return `${actor} unticked “${detail.step}”${inTask}`;
     case 'done':
       return `${actor} finished ${task}`;
     case 'missed':
@@ -56,15 +56,22 @@ function sentence({ type, detail }, { actor, task, people }) {
   }
 }
 
-function describe(event, task, nameOf, readerId) {
+function describe(event, subject, nameOf, readerId) {
   const named = (userId, you) => (userId === readerId ? you : nameOf(userId));
   const people = joinWords((event.detail.userIds ?? []).map((userId) => named(userId, 'you')));
-  return sentence(event, { actor: event.actorId && named(event.actorId, 'You'), task, people });
+  return sentence(event, {
+    actor: event.actorId && named(event.actorId, 'You'),
+    people,
+    ...subject,
+  });
 }
 
 /** A line of a task's own history. `event` needs `type`, `actorId` and `detail`. */
-export const historyText = (event, nameOf, readerId) => describe(event, 'this', nameOf, readerId);
+export const historyText = (event, nameOf, readerId) =>
+  describe(event, { task: 'this', inTask: '' }, nameOf, readerId);
 
 /** A line of the inbox or a push. `event` also needs `title` and `taskId`. */
-export const inboxText = (event, nameOf, readerId) =>
-  describe(event, `${event.taskId ? '' : 'the series '}“${event.title}”`, nameOf, readerId);
+export function inboxText(event, nameOf, readerId) {
+  const task = `${event.taskId ? '' : 'the series '}“${event.title}”`;
+  return describe(event, { task, inTask: ` in ${task}` }, nameOf, readerId);
+}

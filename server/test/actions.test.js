@@ -120,7 +120,7 @@ test('a task’s history says who did what, and keeps the reasons of an unclaime
     'Ana declined this: Off today',
     'Nobody is left on this, so it is unclaimed',
     'Ben claimed this',
-    'Ben ticked “Fill” in this',
+    'Ben ticked “Fill”',
     'Ben finished this',
   ]);
   await mara.act('task.delete', { taskId });

@@ -12,7 +12,7 @@ export const mayShowAd = ({ counter, team, now }) =>
   shownToday(counter, now) < ADS_PER_DAY &&
   !(now - Date.parse(counter?.lastShownAt) < GAP_MS);
 
-export const counted = ({ counter, team, now }, ads) => ({
+export const counterAfter = ({ counter, team, now }, ads) => ({
   date: deviceDate(now),
   teamId: team.id,
   shownCount: shownToday(counter, now) + ads,

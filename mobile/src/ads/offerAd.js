@@ -1,5 +1,5 @@
 import { teamIn } from '../stores/profileStore';
-import { counted, mayShowAd } from './adRules';
+import { counterAfter, mayShowAd } from './adRules';
 import { createAdSlot } from './adSlot';
 
 const COUNTER_NAME = 'adCounter';
@@ -18,7 +18,7 @@ async function showIfAllowed({ storage, profile, queue }, teamId) {
   // Counted before it shows, so that closing the app on an ad cannot bring another. A form that was
   // closed unanswered counts no ad, but waits as long before it returns.
   await storage.write([
-    [COUNTER_NAME, counted({ ...situation, now: profile.now() }, consent ? 1 : 0)],
+    [COUNTER_NAME, counterAfter({ ...situation, now: profile.now() }, consent ? 1 : 0)],
   ]);
   if (consent) await slot.show();
 }

@@ -1,3 +1,4 @@
+import { whyInviteEnded } from '@shared-team-task/core';
 import { useAccount } from '../hooks/useAccount';
 import { useRequest } from '../hooks/useRequest';
 import { useRoster, useTeamRequests } from '../hooks/useTeam';
@@ -27,11 +28,7 @@ export default function MembersCard() {
     if (!(await confirmDanger({ title: `Remove ${displayName}?`, text, yes: 'Remove' }))) return;
     await requests.removeMember(userId);
     const { invite } = await requests.readCode();
-    const isOpen =
-      invite &&
-      !invite.revokedAt &&
-      invite.usesLeft > 0 &&
-      Date.parse(invite.expiresAt) > profile.now();
+    const isOpen = invite && !whyInviteEnded(invite, new Date(profile.now()).toISOString());
     if (isOpen && (await confirmDanger(REVOKE_TOO))) await requests.revokeCode();
   }
 

@@ -5,7 +5,8 @@ import IconButton from '../ui/IconButton';
 import { Icons } from '../ui/icons';
 import { colors, radius, size, space } from '../ui/theme';
 
-export default function NewTaskButton() {
+/** `preset` holds editor values to start from. Outside the tabs, `bottomInset` clears the home bar. */
+export default function NewTaskButton({ preset, bottomInset = 0 }) {
   const navigation = useNavigation();
   if (!useIsOwner()) return null;
   return (
@@ -14,8 +15,8 @@ export default function NewTaskButton() {
       label="New task"
       color={colors.onStrong}
       iconSize={30}
-      onPress={() => navigation.navigate('TaskEditor', {})}
-      style={styles.button}
+      onPress={() => navigation.navigate('TaskEditor', { preset })}
+      style={[styles.button, { marginBottom: bottomInset }]}
     />
   );
 }

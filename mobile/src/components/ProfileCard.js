@@ -10,7 +10,7 @@ import { INPUT_KINDS } from '../ui/inputKinds';
 import ListRow from '../ui/ListRow';
 import { openSheet } from '../ui/sheets';
 import { capitalized } from '../utils/taskWords';
-import RenameModal from './RenameModal';
+import OneFieldModal from './OneFieldModal';
 
 const DIAMETER = 40;
 
@@ -20,7 +20,7 @@ export default function ProfileCard() {
   const team = useProfile((state) => teamIn(state, state.teamId));
 
   const handleRename = () =>
-    openSheet(RenameModal, {
+    openSheet(OneFieldModal, {
       title: 'Change your name',
       name: 'displayName',
       label: 'Your name',

@@ -7,14 +7,19 @@ import Notice from '../ui/Notice';
 
 export default function PushOffNotice() {
   if (!usePushStatus((status) => status.isOff)) return null;
+  if (Platform.OS === 'web')
+    return (
+      <Notice
+        icon={Icons.BellOff}
+        text="Notifications are off in a browser. Reminders reach the phone app, and your inbox still fills."
+      />
+    );
   return (
     <Notice
       icon={Icons.BellOff}
       text="Notifications are off on this device, so reminders will not reach it. Your inbox still fills."
     >
-      {Platform.OS !== 'web' && (
-        <Button label="Open phone settings" kind="link" onPress={() => openSettings()} />
-      )}
+      <Button label="Open phone settings" kind="link" onPress={() => openSettings()} />
     </Notice>
   );
 }

@@ -28,7 +28,7 @@ export default function TaskFacts({ task, today, isLate, snoozedUntil }) {
         <Fact icon={Icons.TriangleAlert} text={due} color={colors.danger} isStrong />
       ) : (
         (task.status !== 'done' || task.dueAt) && (
-          <Fact icon={Icons.Clock} text={task.status === 'done' ? `Due ${due}` : due} />
+          <Fact icon={Icons.Clock} text={task.status === 'done' ? `Due: ${due}` : due} />
         )
       )}
       {repeat && <Fact icon={Icons.Repeat} text={repeat} />}

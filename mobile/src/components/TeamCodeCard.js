@@ -1,3 +1,4 @@
+import { whyInviteEnded } from '@shared-team-task/core';
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
 import { useRequest } from '../hooks/useRequest';
@@ -8,7 +9,6 @@ import { shareLink } from '../services/shareLink';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
 import Card from '../ui/Card';
-import { confirmDanger } from '../ui/questions';
 import Spinner from '../ui/Spinner';
 import { colors } from '../ui/theme';
 import { showToast } from '../ui/toasts';
@@ -21,11 +21,7 @@ const REVOKE = {
   yes: 'Revoke code',
 };
 
-function whyUnusable({ revokedAt, expiresAt, usesLeft }, now) {
-  if (revokedAt) return 'Revoked';
-  if (expiresAt <= now) return 'Expired';
-  return usesLeft === 0 ? 'Used up' : null;
-}
+const ENDED_WORDS = { revoked: 'Revoked', expired: 'Expired', usedUp: 'Used up' };
 
 export default function TeamCodeCard() {
   const { readCode, createCode, revokeCode } = useTeamRequests();
@@ -33,15 +29,15 @@ export default function TeamCodeCard() {
   const { now, today } = useTime();
   // A join, a new code and a revocation each change the roster.
   const { data, error } = useServerData(readCode, roster);
-  const { busy, run } = useRequest();
+  const { busy, run, runIfConfirmed } = useRequest();
   if (!data)
     return <Card>{error ? <Words color={colors.muted}>{error.message}</Words> : <Spinner />}</Card>;
 
   const { invite } = data;
-  const ended = invite && whyUnusable(invite, now);
+  const ended = invite && ENDED_WORDS[whyInviteEnded(invite, now)];
   const handleCopy = () =>
     run('copy', () => setStringAsync(invite.code).then(() => showToast('Code copied')));
-  const handleRevoke = async () => (await confirmDanger(REVOKE)) && run('revoke', revokeCode);
+  const handleRevoke = () => runIfConfirmed('revoke', revokeCode, REVOKE);
 
   return (
     <Card>
@@ -51,7 +47,9 @@ export default function TeamCodeCard() {
             testID="team-code"
             selectable
             isCentered
-            style={[styles.code, ended && styles.ended]}
+            kind="code"
+            color={ended ? colors.muted : colors.accentStrong}
+            style={ended && styles.ended}
           >
             {invite.code}
           </Words>
@@ -93,6 +91,5 @@ export default function TeamCodeCard() {
 }
 
 const styles = StyleSheet.create({
-  code: { color: colors.accentStrong, fontSize: 28, fontWeight: '700', letterSpacing: 3 },
-  ended: { color: colors.muted, textDecorationLine: 'line-through' },
+  ended: { textDecorationLine: 'line-through' },
 });

@@ -1,12 +1,29 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Tappable from '../ui/Tappable';
 import { colors, size, space } from '../ui/theme';
 import Words from '../ui/Words';
 
+// Shows that there is more to the left of the chosen word.
+const LEAD_IN = 160;
+
 /** A scrolling row of plain words; the chosen one is teal and underlined. */
 export default function WordFilter({ label, options, value, onChange }) {
+  const row = useRef(null);
+  const leftEdges = useRef(new Map());
+  // A remembered filter must be in sight, or the list looks wrong for no reason.
+  const reveal = (chosen) =>
+    row.current?.scrollTo({
+      x: Math.max(0, (leftEdges.current.get(chosen) ?? 0) - LEAD_IN),
+      animated: false,
+    });
+  useEffect(() => {
+    reveal(value);
+  }, [value]);
+
   return (
     <ScrollView
+      ref={row}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -22,6 +39,10 @@ export default function WordFilter({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) => {
+              leftEdges.current.set(option.value, nativeEvent.layout.x);
+              if (isChosen) reveal(value);
+            }}
             style={styles.option}
           >
             <Words

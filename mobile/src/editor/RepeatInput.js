@@ -8,22 +8,16 @@ import Row from '../ui/Row';
 import Section from '../ui/Section';
 import SwitchRow from '../ui/SwitchRow';
 import Words from '../ui/Words';
-import { WEEKDAY_NAMES } from '../utils/taskWords';
-import { toggled } from '../utils/toggled';
 import { repeats } from './formValues';
 import NextDatesPreview from './NextDatesPreview';
 import TurnsInput from './TurnsInput';
+import WeekdaysInput from './WeekdaysInput';
 
 const KINDS = [
   { value: 'never', label: 'Never' },
   { value: 'daily', label: 'Daily' },
   { value: 'weekly', label: 'Weekly' },
 ];
-const WEEKDAYS = WEEKDAY_NAMES.map((name, index) => ({
-  value: index + 1,
-  label: name.slice(0, 2),
-  spoken: name,
-}));
 
 export default function RepeatInput({ subject, form }) {
   const { values, errors, change } = form;
@@ -43,13 +37,7 @@ export default function RepeatInput({ subject, form }) {
           onChange={handleKind}
         />
         {values.repeat === 'weekly' && (
-          <Choices
-            label="Weekdays"
-            isCompact
-            options={WEEKDAYS}
-            value={values.weekdays}
-            onChange={(day) => change({ weekdays: toggled(values.weekdays, day) })}
-          />
+          <WeekdaysInput weekdays={values.weekdays} onChange={(weekdays) => change({ weekdays })} />
         )}
       </Section>
       {repeats(values) && (

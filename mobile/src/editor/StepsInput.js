@@ -12,8 +12,6 @@ import { colors, size } from '../ui/theme';
 import OrderButtons from './OrderButtons';
 
 const newStep = (text) => ({ id: device.randomId(), text });
-// About what one line of the input holds on a phone.
-const LINE_LENGTH = 28;
 
 /** Each input is multi-line, since a single-line one would run pasted lines together. */
 export default function StepsInput({ form: { values, errors, change } }) {
@@ -53,7 +51,6 @@ export default function StepsInput({ form: { values, errors, change } }) {
               hidesLabel
               placeholder="Type a step, or paste a list"
               multiline
-              rows={Math.max(1, Math.ceil(step.text.length / LINE_LENGTH))}
               autoFocus={step.id === activeId}
               value={step.text}
               error={errors[`step ${step.id}`]}
@@ -94,7 +91,7 @@ export default function StepsInput({ form: { values, errors, change } }) {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: size.input, paddingRight: size.target },
+  input: { paddingRight: size.target },
   remove: { position: 'absolute', top: 0, right: 0 },
   order: { flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -1,6 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../hooks/useAccount';
 import { useRoster } from '../hooks/useTeam';
+import Button from '../ui/Button';
 import Choices from '../ui/Choices';
 import Disc from '../ui/Disc';
 import Icon from '../ui/Icon';
@@ -18,11 +20,21 @@ const MODES = [
   { value: 'open', label: 'Open to claim' },
 ];
 const MOST_PEOPLE = { open: 0, one: 1, several: Infinity };
+// More would push the rest of the editor out of sight.
+const FIRST_SHOWN = 8;
 
-export default function WhoInput({ form: { values, errors, change } }) {
+export default function WhoInput({ form: { values, initialValues, errors, change } }) {
   const { userId: myId } = useAccount();
   const { members } = useRoster();
   const { mode, assigneeIds } = values;
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = members.filter(
+    ({ userId }, index) =>
+      showsAll ||
+      index < FIRST_SHOWN ||
+      userId === myId ||
+      initialValues.assigneeIds.includes(userId),
+  );
   const handleMode = (next) =>
     change({ mode: next, assigneeIds: assigneeIds.slice(0, MOST_PEOPLE[next]) });
   // Tapping a person on an open task assigns it to them, which saves a tap on the commonest path.
@@ -37,7 +49,7 @@ export default function WhoInput({ form: { values, errors, change } }) {
     <Section title="Who" error={errors.assigneeIds}>
       <Choices label="Who" options={MODES} value={mode} onChange={handleMode} />
       <Row wraps role="group" aria-label="People">
-        {members.map(({ userId, displayName }) => {
+        {shown.map(({ userId, displayName }) => {
           const isChosen = assigneeIds.includes(userId);
           return (
             <Tappable
@@ -47,12 +59,25 @@ export default function WhoInput({ form: { values, errors, change } }) {
               onPress={() => handlePerson(userId)}
               style={[styles.chip, isChosen && styles.chosen]}
             >
-              <Disc id={userId} name={displayName} />
+              {/* The tick takes the disc's place, so that the next chip stays under the finger. */}
+              {isChosen ? (
+                <View style={styles.tick}>
+                  <Icon icon={Icons.Check} size={18} color={colors.onStrong} />
+                </View>
+              ) : (
+                <Disc id={userId} name={displayName} />
+              )}
               <Words numberOfLines={1}>{userId === myId ? 'You' : displayName}</Words>
-              {isChosen && <Icon icon={Icons.Check} size={16} color={colors.accentStrong} />}
             </Tappable>
           );
         })}
+        {shown.length < members.length && (
+          <Button
+            label={`${members.length - shown.length} more`}
+            kind="link"
+            onPress={() => setShowsAll(true)}
+          />
+        )}
       </Row>
     </Section>
   );
@@ -71,6 +96,14 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
+  },
+  tick: {
+    width: size.disc,
+    height: size.disc,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accentStrong,
   },
   chosen: { borderColor: colors.accentStrong, backgroundColor: colors.accentTint },
 });

@@ -4,6 +4,7 @@ import { offerAd } from '../ads/offerAd';
 import { useAccount } from '../hooks/useAccount';
 import { useForm } from '../hooks/useForm';
 import { useBoardStore, useTeamId } from '../hooks/useTeam';
+import { useUnloadWarning } from '../hooks/useUnloadWarning';
 import { device } from '../services/device';
 import { confirmDanger } from '../ui/questions';
 import { showToast } from '../ui/toasts';
@@ -13,7 +14,7 @@ import { faultsOf, initialValuesOf, valuesOfCopy, valuesOfDraft } from './formVa
 const DISCARD = { title: 'Discard your changes?', yes: 'Discard', no: 'Keep editing' };
 
 /** What is edited is fixed when the editor opens: that is the state which the edit starts from. */
-function startFrom({ draft, copyOf, ...given }, board, now) {
+function startFrom({ draft, copyOf, preset, ...given }, board, now) {
   const task = draft ? draft.taskId && board.taskById(draft.taskId) : given.task;
   const series = draft ? board.seriesById.get(draft.seriesId) : given.series;
   const subject = {
@@ -24,7 +25,7 @@ function startFrom({ draft, copyOf, ...given }, board, now) {
   };
   if (draft) return { subject, initialValues: valuesOfDraft(draft, subject) };
   const copied = copyOf && valuesOfCopy(copyOf, { now, memberIds: board.roster.facts.memberIds });
-  return { subject, initialValues: copied || initialValuesOf(subject) };
+  return { subject, initialValues: copied || { ...initialValuesOf(subject), ...preset } };
 }
 
 export function useEditorForm(params) {
@@ -63,8 +64,10 @@ export function useEditorForm(params) {
     },
   });
 
+  const hasWork = form.dirty || Boolean(params.draft);
+  useUnloadWarning(hasWork);
   usePreventRemove(true, async ({ data }) => {
-    const wouldLoseWork = !isFinished.current && (form.dirty || params.draft);
+    const wouldLoseWork = !isFinished.current && hasWork;
     if (wouldLoseWork && !(await confirmDanger(DISCARD))) return;
     navigation.dispatch(data.action);
     offerAd(account, teamId);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { confirmDanger } from '../ui/questions';
 import { showErrorToast } from '../ui/toasts';
 
 /** For a button that calls the server: `run(name, work)` sets `busy` to `name` meanwhile, and shows a failure. */
@@ -9,5 +10,8 @@ export function useRequest() {
     await work().catch(showErrorToast);
     setBusy(null);
   }
-  return { busy, run };
+  async function runIfConfirmed(name, work, question) {
+    if (await confirmDanger(question)) await run(name, work);
+  }
+  return { busy, run, runIfConfirmed };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../hooks/useAccount';
 import { useTeamId } from '../hooks/useTeam';
@@ -19,7 +20,8 @@ function greetingAt(now) {
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-export default function GreetingHeader({ navigation }) {
+export default function GreetingHeader() {
+  const navigation = useNavigation();
   const teamId = useTeamId();
   const firstName = useProfile((profile) => profile.me.user.displayName.split(/\s/)[0]);
   const teamName = useProfile((profile) => teamIn(profile, teamId)?.name);
@@ -31,7 +33,7 @@ export default function GreetingHeader({ navigation }) {
           icon={Icons.User}
           label="Your profile"
           iconSize={26}
-          onPress={() => navigation.navigate('Settings')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
         />
       }
     >
@@ -40,7 +42,7 @@ export default function GreetingHeader({ navigation }) {
         onPress={chooseTeam}
         style={styles.switcher}
       >
-        <Words kind="title" numberOfLines={1}>
+        <Words kind="title" isCentered numberOfLines={2}>
           {greeting}
         </Words>
         <Row style={styles.team}>
@@ -55,7 +57,7 @@ export default function GreetingHeader({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  switcher: { maxWidth: '100%', alignItems: 'center', gap: space.xs, paddingVertical: space.s },
+  switcher: { maxWidth: '100%', alignItems: 'center', paddingVertical: space.s },
   team: {
     maxWidth: '100%',
     gap: space.xs,

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, size, space } from '../ui/theme';
 
-/** The white bar: a button at the left, and centred children. */
-export default function Header({ left, children }) {
+/** The white bar: a button at either side, and centred children. */
+export default function Header({ left, right, children }) {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{left}</View>
       <View style={styles.middle}>{children}</View>
-      <View style={styles.side} />
+      <View style={styles.side}>{right}</View>
     </View>
   );
 }

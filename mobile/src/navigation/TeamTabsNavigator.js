@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import BoardScreen from '../components/BoardScreen';
 import { useAccount, useProfile } from '../hooks/useAccount';
 import { useIsOwner, useTeamId } from '../hooks/useTeam';
 import AllTasksScreen from '../screens/AllTasksScreen';
@@ -14,7 +16,6 @@ import Icon from '../ui/Icon';
 import { Icons } from '../ui/icons';
 import { colors, size } from '../ui/theme';
 import GreetingHeader from './GreetingHeader';
-import { onceBoardIsLoaded } from './stacks';
 
 const Tabs = createBottomTabNavigator();
 
@@ -24,14 +25,14 @@ const TABS = [
     title: 'Home',
     icon: Icons.House,
     component: HomeScreen,
-    layout: onceBoardIsLoaded,
+    needsBoard: true,
   },
   {
     name: 'AllTasks',
     title: 'All tasks',
     icon: Icons.ClipboardList,
     component: AllTasksScreen,
-    layout: onceBoardIsLoaded,
+    needsBoard: true,
   },
   { name: 'Inbox', title: 'Inbox', icon: Icons.Inbox, component: InboxScreen },
   {
@@ -39,13 +40,23 @@ const TABS = [
     title: 'Team',
     icon: Icons.Users,
     component: TeamScreen,
-    layout: onceBoardIsLoaded,
+    needsBoard: true,
     isForOwners: true,
   },
   { name: 'Settings', title: 'Settings', icon: Icons.Settings, component: SettingsScreen },
 ];
 
-const renderHeader = (props) => <GreetingHeader {...props} />;
+/** In a browser the other tabs lie behind this one, where the keyboard must not reach them. */
+function Tab({ name, children }) {
+  const { needsBoard } = TABS.find((tab) => tab.name === name);
+  return (
+    <View inert={!useIsFocused()} style={styles.fill}>
+      {needsBoard ? <BoardScreen>{children}</BoardScreen> : children}
+    </View>
+  );
+}
+
+const renderTab = ({ route, children }) => <Tab name={route.name}>{children}</Tab>;
 
 export default function TeamTabsNavigator() {
   const { profile } = useAccount();
@@ -57,47 +68,45 @@ export default function TeamTabsNavigator() {
   const tabs = TABS.filter(({ isForOwners }) => isOwner || !isForOwners);
 
   return (
-    <Tabs.Navigator
-      initialRouteName={tabs.find(({ name }) => name === lastTab)?.name}
-      screenListeners={({ route }) => ({
-        focus: () => profile.setView(teamId, { tab: route.name }),
-      })}
-      screenOptions={{
-        header: renderHeader,
-        tabBarActiveTintColor: colors.accentStrong,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarLabelPosition: 'below-icon',
-        tabBarHideOnKeyboard: true,
-        tabBarStyle: { height: size.floating + insets.bottom },
-        tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: styles.badge,
-      }}
-    >
-      {tabs.map(({ name, title, icon, component, layout }) => {
-        const unread = name === 'Inbox' ? unreadCount : 0;
-        const options = {
-          title,
-          tabBarIcon: ({ color, focused }) => (
-            <Icon icon={icon} size={24} color={color} strokeWidth={focused ? 2.5 : 2} />
-          ),
-          tabBarBadge: unread > 99 ? '99+' : unread || undefined,
-          tabBarAccessibilityLabel: unread > 0 ? `${title}, ${unread} unread` : title,
-        };
-        return (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            component={component}
-            layout={layout}
-            options={options}
-          />
-        );
-      })}
-    </Tabs.Navigator>
+    <>
+      <GreetingHeader />
+      <Tabs.Navigator
+        screenLayout={renderTab}
+        initialRouteName={tabs.find(({ name }) => name === lastTab)?.name}
+        screenListeners={({ route }) => ({
+          focus: () => profile.setView(teamId, { tab: route.name }),
+        })}
+        screenOptions={{
+          headerShown: false,
+          // Five labels have no room to grow; iOS shows them large on a long press.
+          tabBarAllowFontScaling: false,
+          tabBarActiveTintColor: colors.accentStrong,
+          tabBarInactiveTintColor: colors.muted,
+          tabBarLabelPosition: 'below-icon',
+          tabBarHideOnKeyboard: true,
+          tabBarStyle: { height: size.floating + insets.bottom },
+          tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+          tabBarBadgeStyle: styles.badge,
+        }}
+      >
+        {tabs.map(({ name, title, icon, component }) => {
+          const unread = name === 'Inbox' ? unreadCount : 0;
+          const options = {
+            title,
+            tabBarIcon: ({ color, focused }) => (
+              <Icon icon={icon} size={24} color={color} strokeWidth={focused ? 2.5 : 2} />
+            ),
+            tabBarBadge: unread > 0 ? '' : undefined,
+            tabBarAccessibilityLabel: unread > 0 ? `${title}, ${unread} unread` : title,
+          };
+          return <Tabs.Screen key={name} name={name} component={component} options={options} />;
+        })}
+      </Tabs.Navigator>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 12, lineHeight: 16 },
-  badge: { backgroundColor: colors.danger, color: colors.onStrong, fontSize: 11 },
+  fill: { flex: 1 },
+  badge: { backgroundColor: colors.danger, transform: [{ scale: 0.6 }] },
 });

@@ -8,8 +8,9 @@ export default function TitleHeader({ navigation, options, back }) {
   return (
     <Header
       left={<IconButton icon={Icons.ArrowLeft} label="Back" onPress={() => navigation.goBack()} />}
+      right={options.headerRight?.()}
     >
-      <Words kind="headline" role="heading" numberOfLines={1}>
+      <Words kind="headline" role="heading" isCentered numberOfLines={2}>
         {options.title}
       </Words>
     </Header>

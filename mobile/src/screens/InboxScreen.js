@@ -59,7 +59,7 @@ export default function InboxScreen() {
   const header = (
     <View style={styles.header}>
       <PushOffNotice />
-      {hasUnread && (
+      {hasUnread && events && (
         <Button
           label="Mark all read"
           kind="tinted"

@@ -61,11 +61,12 @@ export default function JoinScreen({ navigation, route }) {
         autoFocus={!route.params?.code}
         {...INPUT_KINDS.capitals}
         {...form.field('code')}
+        error={form.errors.code ?? invite.error?.message}
       />
       {!account && !mustSignIn && (
         <TextField label="Your name" {...INPUT_KINDS.name} {...form.field('displayName')} />
       )}
-      <Notice tone="error" text={(form.problem ?? invite.error)?.message} />
+      <Notice tone="error" text={!invite.error && form.problem?.message} />
       <Notice
         text={mustSignIn && 'This address has an account already. Sign in to join with it.'}
       />

@@ -1,6 +1,6 @@
 import { requestSchemas } from '@shared-team-task/core';
 import OneFieldForm from '../components/OneFieldForm';
-import RenameModal from '../components/RenameModal';
+import OneFieldModal from '../components/OneFieldModal';
 import { useRequest } from '../hooks/useRequest';
 import { useRoster, useTeamRequests } from '../hooks/useTeam';
 import Card from '../ui/Card';
@@ -8,25 +8,21 @@ import IconButton from '../ui/IconButton';
 import { Icons } from '../ui/icons';
 import ListRow from '../ui/ListRow';
 import Page from '../ui/Page';
-import { confirmDanger } from '../ui/questions';
 import { openSheet } from '../ui/sheets';
 import { colors } from '../ui/theme';
+import { LABEL_KINDS } from '../utils/labelKinds';
 
-const KINDS = {
-  categories: { singular: 'category', example: 'Cleaning, Stock or Opening' },
-  locations: { singular: 'location', example: 'Kitchen, Bar or Cellar' },
-};
 const NAME_FIELD = { name: 'name', schema: requestSchemas.label };
 
 export default function LabelsScreen({ route }) {
   const { kind } = route.params;
-  const { singular, example } = KINDS[kind];
+  const { singular, example } = LABEL_KINDS[kind];
   const labels = useRoster()[kind];
   const { addLabel, renameLabel, deleteLabel } = useTeamRequests();
-  const { run } = useRequest();
+  const { runIfConfirmed } = useRequest();
 
   const handleRename = ({ id, name }) =>
-    openSheet(RenameModal, {
+    openSheet(OneFieldModal, {
       ...NAME_FIELD,
       title: `Rename ${singular}`,
       label: 'Name',
@@ -34,11 +30,12 @@ export default function LabelsScreen({ route }) {
       onSubmit: (text) => renameLabel(kind, id, text),
     });
 
-  async function handleDelete({ id, name }) {
-    const text = `Its tasks stay, with no ${singular}.`;
-    if (await confirmDanger({ title: `Delete “${name}”?`, text, yes: `Delete ${singular}` }))
-      run(id, () => deleteLabel(kind, id));
-  }
+  const handleDelete = ({ id, name }) =>
+    runIfConfirmed(id, () => deleteLabel(kind, id), {
+      title: `Delete “${name}”?`,
+      text: `Its tasks stay, with no ${singular}.`,
+      yes: `Delete ${singular}`,
+    });
 
   return (
     <Page>

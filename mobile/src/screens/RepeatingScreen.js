@@ -2,14 +2,16 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ClosedDaysNotice from '../components/ClosedDaysNotice';
 import Fact from '../components/Fact';
+import NewTaskButton from '../components/NewTaskButton';
 import SeriesSummary from '../components/SeriesSummary';
-import { useBoard, useRoster } from '../hooks/useTeam';
+import { useBoard, useIsOwner, useRoster } from '../hooks/useTeam';
 import { useTime } from '../hooks/useTime';
+import Button from '../ui/Button';
 import Card from '../ui/Card';
 import EmptyState from '../ui/EmptyState';
 import { Icons } from '../ui/icons';
 import Tappable from '../ui/Tappable';
-import { space } from '../ui/theme';
+import { size, space } from '../ui/theme';
 import { peopleWords } from '../utils/taskWords';
 import { momentWords } from '../utils/timeWords';
 
@@ -22,7 +24,7 @@ const NOTHING = (
   <EmptyState
     icon={Icons.Repeat}
     title="Nothing repeats yet"
-    text="An owner can choose Daily or Weekly in any task’s editor."
+    text="Daily and weekly tasks that an owner adds are listed here."
   />
 );
 
@@ -30,6 +32,7 @@ export default function RepeatingScreen({ navigation }) {
   const allSeries = useBoard((board) => board.allSeries);
   const { nameOf } = useRoster();
   const { today } = useTime();
+  const isOwner = useIsOwner();
   const insets = useSafeAreaInsets();
 
   const renderSeries = ({ item: series }) => {
@@ -49,14 +52,30 @@ export default function RepeatingScreen({ navigation }) {
     );
   };
 
-  return (
-    <FlatList
-      data={[...allSeries].sort(byTimeOfDay)}
-      renderItem={renderSeries}
-      ListHeaderComponent={<ClosedDaysNotice today={today} />}
-      ListEmptyComponent={NOTHING}
-      contentContainerStyle={[styles.content, { paddingBottom: space.l + insets.bottom }]}
+  const closedDays = isOwner && allSeries.length > 0 && (
+    <Button
+      kind="link"
+      icon={Icons.Calendar}
+      label="Closed days"
+      onPress={() => navigation.navigate('TeamSettings')}
     />
+  );
+
+  return (
+    <>
+      <FlatList
+        data={[...allSeries].sort(byTimeOfDay)}
+        renderItem={renderSeries}
+        ListHeaderComponent={<ClosedDaysNotice today={today} />}
+        ListFooterComponent={closedDays || null}
+        ListEmptyComponent={NOTHING}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: size.floating + space.xxl + insets.bottom },
+        ]}
+      />
+      <NewTaskButton preset={{ repeat: 'daily' }} bottomInset={insets.bottom} />
+    </>
   );
 }
 

@@ -14,7 +14,6 @@ import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
 import Page from '../ui/Page';
-import { confirmDanger } from '../ui/questions';
 import Section from '../ui/Section';
 import { openSheet } from '../ui/sheets';
 import { counted } from '../utils/taskWords';
@@ -34,19 +33,24 @@ function signOutWarning({ queue, profile }) {
 export default function SettingsScreen({ navigation }) {
   const account = useAccount();
   const team = useProfile((profile) => teamIn(profile, profile.teamId));
-  const { busy, run } = useRequest();
+  const { busy, run, runIfConfirmed } = useRequest();
 
-  async function handleSignOut() {
+  function handleSignOut() {
     const text = signOutWarning(account);
-    if (!text || (await confirmDanger({ title: 'Sign out?', text, yes: 'Sign out anyway' })))
-      run('signOut', session.signOut);
+    if (!text) return run('signOut', session.signOut);
+    return runIfConfirmed('signOut', session.signOut, {
+      title: 'Sign out?',
+      text,
+      yes: 'Sign out anyway',
+    });
   }
 
-  async function handleLeave() {
-    const text = 'Your tasks there become unclaimed, and you need a new invite to return.';
-    if (await confirmDanger({ title: `Leave ${team.name}?`, text, yes: 'Leave team' }))
-      run('leave', teamRequests(account, team.id).leave);
-  }
+  const handleLeave = () =>
+    runIfConfirmed('leave', teamRequests(account, team.id).leave, {
+      title: `Leave ${team.name}?`,
+      text: 'Tasks that only you have become unclaimed, and you need a new invite to return.',
+      yes: 'Leave team',
+    });
 
   async function handleDelete() {
     const confirm = await openSheet(DeleteAccountModal);

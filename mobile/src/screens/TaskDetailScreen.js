@@ -1,7 +1,8 @@
 import { isOverdue, offeredActions } from '@shared-team-task/core';
-import { useCallback } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import AssigneesCard from '../components/AssigneesCard';
+import EditTaskButton from '../components/EditTaskButton';
 import OwnerTaskButtons from '../components/OwnerTaskButtons';
 import StepsCard from '../components/StepsCard';
 import TaskButtons from '../components/TaskButtons';
@@ -50,6 +51,12 @@ export default function TaskDetailScreen({ navigation, route }) {
   const actions = useTaskActions();
   const { task, history, error } = useTask(route.params.taskId);
   const series = useBoard((board) => board.seriesById.get(task?.recurrenceId));
+  const offered = task && offeredActions(task, { actorId: userId, now: time.now, team: facts });
+  const editable = offered?.edit && task;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerRight: () => editable && <EditTaskButton task={editable} /> });
+  }, [navigation, editable]);
 
   if (!task && !error) return <Spinner />;
   if (!task) {
@@ -60,7 +67,6 @@ export default function TaskDetailScreen({ navigation, route }) {
     );
   }
 
-  const offered = offeredActions(task, { actorId: userId, now: time.now, team: facts });
   const hasButtons = offered.accept || offered.done || offered.reopen;
   const handleStep =
     (offered.tick && actions.toggleStep) || (offered.claim && actions.claimAndTick);
@@ -84,7 +90,7 @@ export default function TaskDetailScreen({ navigation, route }) {
           />
         </Card>
       )}
-      {offered.edit && <OwnerTaskButtons task={task} series={series} />}
+      {offered.edit && <OwnerTaskButtons task={task} />}
       <TaskHistory history={history} isOffline={error?.isPassing} today={time.today} />
     </Page>
   );

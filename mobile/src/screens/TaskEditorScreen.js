@@ -5,6 +5,7 @@ import DueInput from '../editor/DueInput';
 import { hasDueTime, repeats } from '../editor/formValues';
 import RepeatInput from '../editor/RepeatInput';
 import StepsInput from '../editor/StepsInput';
+import TitleInput from '../editor/TitleInput';
 import { useEditorForm } from '../editor/useEditorForm';
 import WhoInput from '../editor/WhoInput';
 import { useTaskActions } from '../hooks/useTaskActions';
@@ -13,7 +14,6 @@ import Choices from '../ui/Choices';
 import Notice from '../ui/Notice';
 import Page from '../ui/Page';
 import Section from '../ui/Section';
-import TextField from '../ui/TextField';
 import { capitalized } from '../utils/taskWords';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: capitalized(value) }));
@@ -43,13 +43,7 @@ export default function TaskEditorScreen({ navigation, route }) {
 
   return (
     <Page footer={footer}>
-      <TextField
-        label="Title"
-        placeholder="What needs doing?"
-        autoFocus={!task && !series}
-        {...form.field('title')}
-        onSubmitEditing={undefined}
-      />
+      <TitleInput form={form} autoFocus={!task && !series} />
       <WhoInput form={form} />
       {(series || !task?.recurrenceId) && <RepeatInput subject={subject} form={form} />}
       {hasDueTime(values, subject) && (

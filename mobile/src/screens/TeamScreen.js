@@ -6,12 +6,18 @@ import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
 import Page from '../ui/Page';
 import Section from '../ui/Section';
-import { counted } from '../utils/taskWords';
 
-const listed = (labels) =>
-  (labels.length > 4
-    ? counted(labels.length, 'name')
-    : labels.map(({ name }) => name).join(', ')) || 'None yet';
+const LISTED = 5;
+
+function listed(labels) {
+  const names = labels
+    .slice(0, LISTED)
+    .map(({ name }) => name)
+    .join(', ');
+  return labels.length > LISTED
+    ? `${names} and ${labels.length - LISTED} more`
+    : names || 'None yet';
+}
 
 export default function TeamScreen({ navigation }) {
   const { members, categories, locations } = useRoster();

@@ -1,6 +1,6 @@
 import { requestSchemas } from '@shared-team-task/core';
 import ClosedDaysForm from '../components/ClosedDaysForm';
-import RenameModal from '../components/RenameModal';
+import OneFieldModal from '../components/OneFieldModal';
 import { useRequest } from '../hooks/useRequest';
 import { useRoster, useTeamRequests } from '../hooks/useTeam';
 import { device } from '../services/device';
@@ -10,18 +10,17 @@ import { INPUT_KINDS } from '../ui/inputKinds';
 import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
 import Page from '../ui/Page';
-import { confirmDanger } from '../ui/questions';
 import Section from '../ui/Section';
 import { openSheet } from '../ui/sheets';
 
 export default function TeamSettingsScreen() {
   const { team } = useRoster();
   const { change, remove } = useTeamRequests();
-  const { busy, run } = useRequest();
+  const { busy, run, runIfConfirmed } = useRequest();
   const deviceZone = device.timezone();
 
   const edit = (name, formProps) =>
-    openSheet(RenameModal, {
+    openSheet(OneFieldModal, {
       name,
       schema: requestSchemas.teamChanges,
       initialValue: team[name],
@@ -29,17 +28,12 @@ export default function TeamSettingsScreen() {
       ...formProps,
     });
 
-  async function handleDelete() {
-    const text = 'All of its tasks and history are erased, for everyone and for good.';
-    if (
-      await confirmDanger({
-        title: `Delete “${team.name}”?`,
-        text,
-        yes: 'Delete team for everyone',
-      })
-    )
-      run('delete', remove);
-  }
+  const handleDelete = () =>
+    runIfConfirmed('delete', remove, {
+      title: `Delete “${team.name}”?`,
+      text: 'All of its tasks and history are erased, for everyone and for good.',
+      yes: 'Delete team for everyone',
+    });
 
   return (
     <Page>

@@ -37,7 +37,7 @@ export default function Button({
       ) : (
         icon && <Icon icon={icon} color={color} size={18} />
       )}
-      <Words kind="strong" color={color} isCentered style={isLarge && styles.largeLabel}>
+      <Words kind={isLarge ? 'action' : 'strong'} color={color} isCentered>
         {label}
       </Words>
     </Tappable>
@@ -57,5 +57,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
   },
   large: { minHeight: size.primary, borderRadius: radius.button },
-  largeLabel: { fontSize: 17 },
 });

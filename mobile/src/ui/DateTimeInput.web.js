@@ -1,5 +1,5 @@
 import { StyleSheet, unstable_createElement as createElement } from 'react-native-web';
-import { colors, inputBox, typeScale } from './theme';
+import { inputBox, inputText } from './theme';
 
 export default function DateTimeInput({ mode, label, value, onChange }) {
   return createElement('input', {
@@ -15,11 +15,10 @@ export default function DateTimeInput({ mode, label, value, onChange }) {
 const styles = StyleSheet.create({
   input: {
     ...inputBox,
-    ...typeScale.body,
+    ...inputText,
     flexGrow: 1,
     boxSizing: 'border-box',
     borderStyle: 'solid',
-    color: colors.text,
     fontFamily: 'System',
   },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, discColors, radius } from './theme';
+import { colors, discColors, radius, size } from './theme';
 import Words from './Words';
 
 function colorOf(id) {
@@ -8,7 +8,7 @@ function colorOf(id) {
 }
 
 /** A person's or a team's initial on their own colour. */
-export default function Disc({ id, name, diameter = 28, style }) {
+export default function Disc({ id, name, diameter = size.disc, style }) {
   return (
     <View
       aria-hidden
@@ -22,7 +22,7 @@ export default function Disc({ id, name, diameter = 28, style }) {
         kind="badge"
         color={colors.onStrong}
         allowFontScaling={false}
-        style={{ fontSize: diameter * 0.45 }}
+        style={{ fontSize: diameter * 0.45, lineHeight: diameter * 0.6 }}
       >
         {Array.from(name)[0].toUpperCase()}
       </Words>

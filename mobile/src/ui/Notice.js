@@ -27,7 +27,7 @@ export default function Notice({
     <View style={[styles.box, { backgroundColor }, style]}>
       <Row role={tone === 'error' || tone === 'warning' ? 'alert' : undefined}>
         {icon && <Icon icon={icon} color={color} />}
-        <Words color={tone === 'info' ? colors.text : color} style={styles.text}>
+        <Words kind="note" color={tone === 'info' ? colors.text : color}>
           {text}
         </Words>
       </Row>
@@ -38,5 +38,4 @@ export default function Notice({
 
 const styles = StyleSheet.create({
   box: { gap: space.s, padding: space.m, borderRadius: radius.card },
-  text: { fontSize: 15 },
 });

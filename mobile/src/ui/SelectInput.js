@@ -3,7 +3,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 import Icon from './Icon';
 import { Icons } from './icons';
 import Section from './Section';
-import { colors, inputBox, radius, typeScale } from './theme';
+import { colors, inputBox, inputText, radius } from './theme';
 
 const NONE = { id: 'none', name: 'None' };
 const renderChevron = () => <Icon icon={Icons.ChevronDown} />;
@@ -35,5 +35,5 @@ export default function SelectInput({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   box: inputBox,
   menu: { borderRadius: radius.input, overflow: 'hidden' },
-  text: { ...typeScale.body, color: colors.text },
+  text: inputText,
 });

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import Row from './Row';
 import { colors, size } from './theme';
 import Words from './Words';
@@ -6,16 +6,17 @@ import Words from './Words';
 export default function SwitchRow({ label, hint, value, onChange, isCompact }) {
   return (
     <Row>
-      {/* The words widen the switch's target for a thumb; a screen reader has the switch itself. */}
+      {/* The whole row is the target for a thumb; a screen reader has the switch itself. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!value)}
-        style={[styles.words, !isCompact && styles.wide]}
-      >
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.words, !isCompact && styles.wide]}>
         <Words kind={isCompact ? 'caption' : 'body'}>{label}</Words>
         {hint && <Words kind="caption">{hint}</Words>}
-      </Pressable>
+      </View>
       <Switch
         aria-label={label}
         value={value}
@@ -23,13 +24,12 @@ export default function SwitchRow({ label, hint, value, onChange, isCompact }) {
         trackColor={{ false: colors.switchOff, true: colors.accentStrong }}
         thumbColor={colors.card}
         activeThumbColor={colors.card}
-        hitSlop={size.target / 4}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { minHeight: size.target, justifyContent: 'center' },
+  words: { minHeight: size.target, justifyContent: 'center', pointerEvents: 'none' },
   wide: { flex: 1 },
 });

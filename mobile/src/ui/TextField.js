@@ -1,9 +1,12 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import Section from './Section';
-import { colors, inputBox, space, typeScale } from './theme';
+import { colors, inputBox, inputText, space } from './theme';
 
-/** Autofill is off unless a field asks for it: iOS otherwise guesses, and overwrites what was typed. */
-export default function TextField({ label, hidesLabel, error, multiline, style, ...inputProps }) {
+/**
+ * A `multiline` field grows with its text, from one line or, if it `isTall`, from several.
+ * Autofill is off unless a field asks for it: iOS otherwise guesses, and overwrites what was typed.
+ */
+export default function TextField({ label, hidesLabel, error, isTall, style, ...inputProps }) {
   return (
     <Section title={hidesLabel ? undefined : label} error={error}>
       <TextInput
@@ -12,8 +15,13 @@ export default function TextField({ label, hidesLabel, error, multiline, style, 
         autoComplete="off"
         textContentType="none"
         placeholderTextColor={colors.muted}
-        multiline={multiline}
-        style={[styles.input, multiline && styles.multiline, error && styles.invalid, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isTall && styles.tall,
+          error && styles.invalid,
+          style,
+        ]}
         {...inputProps}
       />
     </Section>
@@ -21,7 +29,14 @@ export default function TextField({ label, hidesLabel, error, multiline, style, 
 }
 
 const styles = StyleSheet.create({
-  input: { ...inputBox, ...typeScale.body, color: colors.text },
-  multiline: { minHeight: 100, paddingVertical: space.m, textAlignVertical: 'top' },
+  input: { ...inputBox, ...inputText },
+  multiline: {
+    // iOS ignores `paddingVertical` at the top of a multi-line input.
+    paddingTop: space.m + 2,
+    paddingBottom: space.m,
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  tall: { minHeight: 100 },
   invalid: { borderColor: colors.danger },
 });

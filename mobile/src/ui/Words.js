@@ -11,7 +11,7 @@ export default function Words({ kind = 'body', color, isCentered, style, ...text
 }
 
 const styles = StyleSheet.create({
-  base: { color: colors.text, flexShrink: 1 },
+  base: { color: colors.text, flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   ...typeScale,
 });

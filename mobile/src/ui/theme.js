@@ -37,21 +37,27 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 
 export const radius = { card: 8, input: 10, button: 12, panel: 16, sheet: 20, round: 999 };
 
-export const size = { target: 48, input: 50, primary: 52, floating: 60, column: 560 };
+export const size = { disc: 28, target: 48, input: 50, primary: 52, floating: 60, column: 560 };
 
 export const shadow = { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.12)' };
 
 export const pressed = { opacity: 0.6 };
 
 export const typeScale = {
-  headline: { fontSize: 22 },
-  title: { fontSize: 20 },
-  body: { fontSize: 16 },
-  strong: { fontSize: 15, fontWeight: '600' },
-  label: { fontSize: 14, fontWeight: '600', color: colors.muted },
-  caption: { fontSize: 13, color: colors.muted },
-  badge: { fontSize: 12, fontWeight: '700' },
+  code: { fontSize: 28, lineHeight: 36, fontWeight: '700', letterSpacing: 3 },
+  headline: { fontSize: 22, lineHeight: 28 },
+  title: { fontSize: 20, lineHeight: 25 },
+  action: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  note: { fontSize: 15, lineHeight: 20 },
+  strong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  label: { fontSize: 14, lineHeight: 18, fontWeight: '600', color: colors.muted },
+  caption: { fontSize: 13, lineHeight: 18, color: colors.muted },
+  badge: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 };
+
+// No line height: iOS puts the text of an input off centre with one.
+export const inputText = { fontSize: typeScale.body.fontSize, color: colors.text };
 
 /** The box of every input, picker and dropdown. */
 export const inputBox = {
@@ -60,5 +66,6 @@ export const inputBox = {
   borderRadius: radius.input,
   borderWidth: 1,
   borderColor: colors.line,
+  outlineColor: colors.accentStrong,
   backgroundColor: colors.card,
 };

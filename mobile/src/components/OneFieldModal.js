@@ -2,7 +2,7 @@ import SheetBody from '../ui/SheetBody';
 import OneFieldForm from './OneFieldForm';
 
 /** Closes once `onSubmit` has succeeded. */
-export default function RenameModal({ title, onSubmit, close, ...formProps }) {
+export default function OneFieldModal({ title, onSubmit, close, ...formProps }) {
   async function handleSubmit(text) {
     await onSubmit(text);
     close();
