@@ -6,6 +6,15 @@ const EXPECTED_NOISE =
 
 const exactly = (name) => ({ name, exact: true });
 
+/** Resolves once three frames in a row have changed nothing: sheets and toasts move by script. */
+async function whenStill() {
+  let stillFrames = 0;
+  const observer = new MutationObserver(() => (stillFrames = 0));
+  observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+  while ((stillFrames += 1) <= 3) await new Promise(requestAnimationFrame);
+  observer.disconnect();
+}
+
 /** What a person does and sees, in the words on the screen. Screens underneath the top one are hidden. */
 function gestures(page) {
   const text = (words) =>
@@ -35,6 +44,11 @@ function gestures(page) {
     openCard: (title) => card(title).first().click(),
     see: (words, options) => text(words).first().waitFor(options),
     seeNo: (words) => text(words).waitFor({ state: 'detached' }),
+    async closeSheet() {
+      await button('Close').click();
+      await button('Close').waitFor({ state: 'detached' });
+    },
+    settle: () => page.evaluate(whenStill),
     goOffline: () => page.context().setOffline(true),
     goOnline: () => page.context().setOffline(false),
   };
