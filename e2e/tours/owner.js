@@ -59,6 +59,9 @@ export async function owner({ server, phoneOf }, stop) {
   await phone.openCard('Category, location and notes');
   await phone.enter('Notes', 'The blue cloths, not the red ones.');
   await at('editor, details', 'Notes');
+  await phone.press('Location: None');
+  await at('location', 'New location');
+  await phone.closeSheet();
   await phone.press('Back');
   await at('discard', 'Keep editing');
 }

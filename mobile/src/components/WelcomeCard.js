@@ -1,19 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import logo from '../../assets/icon.png';
 import Card from '../ui/Card';
-import Icon from '../ui/Icon';
-import { Icons } from '../ui/icons';
 import Page from '../ui/Page';
 import { colors, radius, space } from '../ui/theme';
 import Words from '../ui/Words';
+
+const LOGO_SIZE = 80;
 
 /** The centred card of the screens that lead into the app. */
 export default function WelcomeCard({ title, text, children }) {
   return (
     <Page isCentered>
       <Card style={styles.card}>
-        <View style={styles.logo}>
-          <Icon icon={Icons.ListChecks} size={40} color={colors.onStrong} />
-        </View>
+        <Image source={logo} aria-hidden style={styles.logo} />
         <View style={styles.heading}>
           <Words kind="headline" role="heading" isCentered>
             {title}
@@ -30,11 +29,6 @@ export default function WelcomeCard({ title, text, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.l, padding: space.xl, borderRadius: radius.panel },
-  logo: {
-    alignSelf: 'center',
-    padding: space.l,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
-  },
+  logo: { alignSelf: 'center', width: LOGO_SIZE, height: LOGO_SIZE, borderRadius: LOGO_SIZE / 2 },
   heading: { gap: space.xs },
 });

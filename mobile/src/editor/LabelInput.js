@@ -1,45 +1,43 @@
-import { requestSchemas } from '@shared-team-task/core';
-import { StyleSheet, View } from 'react-native';
-import OneFieldModal from '../components/OneFieldModal';
-import { useRoster, useTeamRequests } from '../hooks/useTeam';
-import IconButton from '../ui/IconButton';
+import { StyleSheet } from 'react-native';
+import { useRoster } from '../hooks/useTeam';
+import Icon from '../ui/Icon';
 import { Icons } from '../ui/icons';
-import Row from '../ui/Row';
-import SelectInput from '../ui/SelectInput';
+import Section from '../ui/Section';
 import { openSheet } from '../ui/sheets';
+import Tappable from '../ui/Tappable';
+import { inputBox, space } from '../ui/theme';
+import Words from '../ui/Words';
 import { LABEL_KINDS } from '../utils/labelKinds';
 import { capitalized } from '../utils/taskWords';
+import LabelModal from './LabelModal';
 
-/** Picks the task's category or location, or adds one to the team without leaving the editor. */
+/** The task's category or location. */
 export default function LabelInput({ kind, form: { values, change } }) {
-  const { singular, field, example } = LABEL_KINDS[kind];
-  const { addLabel } = useTeamRequests();
-  const choose = (id) => change({ [field]: id });
+  const { singular, field } = LABEL_KINDS[kind];
+  const title = capitalized(singular);
+  const name = useRoster().labelName(values[field]) ?? 'None';
 
-  const handleNew = () =>
-    openSheet(OneFieldModal, {
-      title: `New ${singular}`,
-      name: 'name',
-      label: 'Name',
-      placeholder: `Such as ${example}`,
-      schema: requestSchemas.label,
-      button: { label: 'Add' },
-      onSubmit: async (name) => choose((await addLabel(kind, name))[singular].id),
-    });
+  async function handlePress() {
+    const chosen = await openSheet(LabelModal, { kind, chosenId: values[field] });
+    if (chosen) change({ [field]: chosen.id });
+  }
 
   return (
-    <Row style={styles.row}>
-      <View style={styles.select}>
-        <SelectInput
-          label={capitalized(singular)}
-          options={useRoster()[kind]}
-          value={values[field]}
-          onChange={choose}
-        />
-      </View>
-      <IconButton icon={Icons.Plus} label={`New ${singular}`} onPress={handleNew} />
-    </Row>
+    <Section title={title}>
+      <Tappable aria-label={`${title}: ${name}`} onPress={handlePress} style={styles.box}>
+        <Words>{name}</Words>
+        <Icon icon={Icons.ChevronDown} />
+      </Tappable>
+    </Section>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-end' }, select: { flex: 1 } });
+const styles = StyleSheet.create({
+  box: {
+    ...inputBox,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.s,
+  },
+});

@@ -1,5 +1,5 @@
 import { requestSchemas } from '@shared-team-task/core';
-import OneFieldForm from '../components/OneFieldForm';
+import NewLabelForm from '../components/NewLabelForm';
 import OneFieldModal from '../components/OneFieldModal';
 import { useRequest } from '../hooks/useRequest';
 import { useRoster, useTeamRequests } from '../hooks/useTeam';
@@ -12,18 +12,17 @@ import { openSheet } from '../ui/sheets';
 import { colors } from '../ui/theme';
 import { LABEL_KINDS } from '../utils/labelKinds';
 
-const NAME_FIELD = { name: 'name', schema: requestSchemas.label };
-
 export default function LabelsScreen({ route }) {
   const { kind } = route.params;
-  const { singular, example } = LABEL_KINDS[kind];
+  const { singular } = LABEL_KINDS[kind];
   const labels = useRoster()[kind];
-  const { addLabel, renameLabel, deleteLabel } = useTeamRequests();
+  const { renameLabel, deleteLabel } = useTeamRequests();
   const { runIfConfirmed } = useRequest();
 
   const handleRename = ({ id, name }) =>
     openSheet(OneFieldModal, {
-      ...NAME_FIELD,
+      name: 'name',
+      schema: requestSchemas.label,
       title: `Rename ${singular}`,
       label: 'Name',
       initialValue: name,
@@ -39,13 +38,7 @@ export default function LabelsScreen({ route }) {
 
   return (
     <Page>
-      <OneFieldForm
-        {...NAME_FIELD}
-        label={`New ${singular}`}
-        placeholder={`Such as ${example}`}
-        button={{ label: 'Add', isLarge: false }}
-        onSubmit={(name) => addLabel(kind, name)}
-      />
+      <NewLabelForm kind={kind} />
       {labels.length > 0 && (
         <Card isList>
           {labels.map((label) => (

@@ -7,14 +7,20 @@ export const uses24HourClock = () => getCalendars()[0].uses24hourClock ?? undefi
 
 function timeOptions() {
   const is24Hour = uses24HourClock();
+  // On iOS, Hermes ignores `hourCycle` beside `timeStyle`.
   return is24Hour === undefined
     ? { timeStyle: 'short' }
-    : { timeStyle: 'short', hourCycle: is24Hour ? 'h23' : 'h12' };
+    : {
+        hour: is24Hour ? '2-digit' : 'numeric',
+        minute: '2-digit',
+        hourCycle: is24Hour ? 'h23' : 'h12',
+      };
 }
 
 const DAY = { weekday: 'short', day: 'numeric', month: 'short' };
 const OPTIONS = {
   time: timeOptions,
+  timeOfDay: () => ({ ...timeOptions(), timeZone: 'UTC' }),
   day: () => DAY,
   dayInYear: () => ({ ...DAY, year: 'numeric' }),
 };
@@ -31,7 +37,7 @@ function format(style, moment) {
 
 export const timeWords = (instant) => format('time', new Date(instant));
 
-export const timeOfDayWords = (time) => timeWords(atDeviceTime('2001-01-10', time));
+export const timeOfDayWords = (time) => format('timeOfDay', new Date(`1970-01-01T${time}:00Z`));
 
 /** A "YYYY-MM-DD" day; with `today` given, near days by name and other years with theirs. */
 export function dateWords(date, today) {
