@@ -48,6 +48,8 @@ function gestures(page) {
       await button('Close').click();
       await button('Close').waitFor({ state: 'detached' });
     },
+    allSent: () =>
+      page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/queue/'))),
     settle: () => page.evaluate(whenStill),
     goOffline: () => page.context().setOffline(true),
     goOnline: () => page.context().setOffline(false),

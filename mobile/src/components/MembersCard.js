@@ -24,7 +24,8 @@ export default function MembersCard() {
   const { run } = useRequest();
 
   async function remove({ userId, displayName }) {
-    const text = 'Tasks that only they have become unclaimed.';
+    const text =
+      'They lose access at once. Their tasks become unclaimed, unless someone else shares them.';
     if (!(await confirmDanger({ title: `Remove ${displayName}?`, text, yes: 'Remove' }))) return;
     await requests.removeMember(userId);
     const { invite } = await requests.readCode();

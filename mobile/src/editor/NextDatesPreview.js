@@ -26,7 +26,8 @@ export default function NextDatesPreview({ subject, values }) {
   const dates = previewOccurrences(subject, values, { actorId: userId, now, team: facts })
     .slice(0, PREVIEWED)
     .map(
-      ({ date, assigneeIds }) => `${dateWords(date, today)} (${peopleWords(assigneeIds, nameOf)})`,
+      ({ date, assigneeIds }) =>
+        dateWords(date, today) + (values.takeTurns ? ` (${peopleWords(assigneeIds, nameOf)})` : ''),
     );
   return <Notice icon={Icons.Calendar} text={dates.length > 0 && `Next: ${dates.join(' · ')}`} />;
 }

@@ -48,9 +48,14 @@ export function useTaskActions() {
 
     return {
       accept: (task) => act(task, { type: 'task.accept' }),
-      claim: (task) => act(task, { type: 'task.claim' }),
       reopen,
       toggleStep: (task, step) => act(task, tick(step)),
+
+      // Under the Unclaimed filter the card leaves the list, so say where it went.
+      claim(task) {
+        act(task, { type: 'task.claim' });
+        showToast(`On your Home: ${task.title}`);
+      },
 
       done(task) {
         act(task, { type: 'task.done' });
@@ -72,8 +77,10 @@ export function useTaskActions() {
 
       async decline(task) {
         const reason = await openSheet(DeclineModal);
-        if (reason) act(task, { type: 'task.decline', reason });
-        return Boolean(reason);
+        if (!reason) return false;
+        act(task, { type: 'task.decline', reason });
+        showToast(`Declined: ${task.title}`);
+        return true;
       },
 
       async remove(task) {

@@ -2,6 +2,7 @@ import ConnectionStrip from '../components/ConnectionStrip';
 import RefusalStrip from '../components/RefusalStrip';
 import { useAccount, useProfile } from '../hooks/useAccount';
 import { useDeviceSignals } from '../hooks/useDeviceSignals';
+import { useLostTeamNotice } from '../hooks/useLostTeamNotice';
 import { BoardContext } from '../hooks/useTeam';
 import { usePushes } from '../notifications/usePushes';
 import NavigationFrame from './NavigationFrame';
@@ -19,6 +20,7 @@ export default function SignedInNavigator() {
   const teamId = useProfile((profile) => profile.teamId);
   useDeviceSignals(account);
   usePushes(account);
+  useLostTeamNotice(account);
 
   return (
     <BoardContext value={teamId && account.boardOf(teamId)}>

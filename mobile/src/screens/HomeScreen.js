@@ -1,6 +1,7 @@
 import { homeLists, UNCLAIMED } from '@shared-team-task/core';
 import { StyleSheet, View } from 'react-native';
 import AddEmailCard from '../components/AddEmailCard';
+import ClosedDaysNotice from '../components/ClosedDaysNotice';
 import InviteBanners from '../components/InviteBanners';
 import NewTaskButton from '../components/NewTaskButton';
 import TaskList, { dueSections } from '../components/TaskList';
@@ -17,6 +18,7 @@ import { counted } from '../utils/taskWords';
 const Banners = () => (
   <View style={styles.banners}>
     <InviteBanners />
+    <ClosedDaysNotice daysAhead={2} />
   </View>
 );
 
@@ -73,7 +75,13 @@ export default function HomeScreen({ navigation }) {
           ...mine,
           isEmpty && {
             key: 'empty',
-            element: <EmptyState icon={Icons.Coffee} title="Nothing assigned to you" />,
+            // An owner's day is in the section below, which the picture would push down.
+            element: (
+              <EmptyState
+                icon={lists.created.length === 0 && Icons.Coffee}
+                title="Nothing assigned to you"
+              />
+            ),
           },
           { key: 'links', element: links },
           { title: 'Created by me, open', tasks: lists.created },

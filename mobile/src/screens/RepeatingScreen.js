@@ -66,7 +66,7 @@ export default function RepeatingScreen({ navigation }) {
       <FlatList
         data={[...allSeries].sort(byTimeOfDay)}
         renderItem={renderSeries}
-        ListHeaderComponent={<ClosedDaysNotice today={today} />}
+        ListHeaderComponent={<ClosedDaysNotice />}
         ListFooterComponent={closedDays || null}
         ListEmptyComponent={NOTHING}
         contentContainerStyle={[

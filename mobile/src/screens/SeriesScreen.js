@@ -65,7 +65,7 @@ export default function SeriesScreen({ navigation, route }) {
           <Words kind="caption">An unfinished one counts as missed once the next is due.</Words>
         )}
       </Card>
-      <ClosedDaysNotice today={today} />
+      <ClosedDaysNotice />
       <Section title="Recently">
         <Card>
           <OutcomeStrip series={series} today={today} />

@@ -48,7 +48,7 @@ export default function SettingsScreen({ navigation }) {
   const handleLeave = () =>
     runIfConfirmed('leave', teamRequests(account, team.id).leave, {
       title: `Leave ${team.name}?`,
-      text: 'Tasks that only you have become unclaimed, and you need a new invite to return.',
+      text: 'Your tasks become unclaimed, unless someone else shares them. You need a new invite to return.',
       yes: 'Leave team',
     });
 

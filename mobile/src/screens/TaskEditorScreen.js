@@ -11,6 +11,7 @@ import WhoInput from '../editor/WhoInput';
 import { useTaskActions } from '../hooks/useTaskActions';
 import Button from '../ui/Button';
 import Choices from '../ui/Choices';
+import { Icons } from '../ui/icons';
 import Notice from '../ui/Notice';
 import Page from '../ui/Page';
 import Section from '../ui/Section';
@@ -43,6 +44,14 @@ export default function TaskEditorScreen({ navigation, route }) {
 
   return (
     <Page footer={footer}>
+      <Notice
+        icon={Icons.Repeat}
+        text={
+          !series &&
+          task?.recurrenceId &&
+          'This changes only this one. The other days stay as they are.'
+        }
+      />
       <TitleInput form={form} autoFocus={!task && !series} />
       <WhoInput form={form} />
       {(series || !task?.recurrenceId) && <RepeatInput subject={subject} form={form} />}

@@ -5,11 +5,13 @@ import Words from './Words';
 
 export default function EmptyState({ icon, title, text, children }) {
   return (
-    <View style={styles.box}>
-      <View style={styles.disc}>
-        <Icon icon={icon} size={32} color={colors.accentStrong} />
-      </View>
-      <Words kind="title" isCentered>
+    <View style={[styles.box, !icon && styles.brief]}>
+      {icon && (
+        <View style={styles.disc}>
+          <Icon icon={icon} size={32} color={colors.accentStrong} />
+        </View>
+      )}
+      <Words kind={icon ? 'title' : 'body'} isCentered>
         {title}
       </Words>
       {text && (
@@ -24,5 +26,6 @@ export default function EmptyState({ icon, title, text, children }) {
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', gap: space.s, padding: space.xl },
+  brief: { paddingTop: space.m, paddingBottom: 0 },
   disc: { padding: space.l, borderRadius: radius.round, backgroundColor: colors.accentTint },
 });
