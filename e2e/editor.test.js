@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createTeam } from '../server/test/support/api-client.js';
+import { startWorld } from './support/phones.js';
+
+test('the editor keeps what was typed, and saves every field', async (t) => {
+  const { server, phoneOf } = await startWorld(t);
+  const names = ['Mara', ...Array.from({ length: 11 }, (_, index) => `Barista ${index + 10}`)];
+  const people = await createTeam(server, names);
+  const [mara] = people;
+  const { location } = await mara.post(`${mara.path}/locations`, { name: 'Cellar' });
+  const phone = await phoneOf(mara);
+  await phone.press('New task');
+  await phone.enter('Title', ' Count <b>cups</b>\r\n');
+
+  await t.test('a reload and Back both ask first', async () => {
+    await phone.field('Title').press('Enter');
+    const asked = phone.waitForEvent('dialog');
+    await phone.evaluate(() => void setTimeout(() => location.reload()));
+    await (await asked).dismiss();
+    await phone.press('Back');
+    await phone.press('Keep editing');
+  });
+
+  await t.test('a big team is folded', async () => {
+    assert.equal(await phone.getByRole('checkbox').count(), 9);
+    await phone.press('3 more');
+    await phone.tick('Barista 20');
+  });
+
+  await phone.choose('Tomorrow 09:00');
+  await phone.choose('Urgent');
+  await phone.openCard('Steps');
+  await phone.enter('Step 1', `- Small\n- ${'Large '.repeat(14)}`);
+  await phone.openCard('Category, location and notes');
+  await phone.press('Location: None');
+  await phone.choose('Cellar');
+  await phone.enter('Notes', 'Top shelf');
+  await phone.press('Save');
+  await phone.see(/^A step .* 80 /);
+  await phone.enter('Step 2', 'Large');
+  await phone.press('Move step 2 up');
+  await phone.press('Save');
+  await phone.see('Created by me, open');
+  await phone.allSent();
+
+  const [task] = (await mara.load()).tasks;
+  assert.deepEqual(
+    [task.title, task.notes, task.priority, task.dueAt, task.locationId],
+    ['Count <b>cups</b>', 'Top shelf', 'urgent', '2027-01-05T09:00:00.000Z', location.id],
+  );
+  assert.deepEqual(
+    task.steps.map(({ text }) => text),
+    ['Large', 'Small'],
+  );
+  assert.deepEqual(
+    task.assignments.map(({ userId }) => userId),
+    [people.at(-1).id],
+  );
+});
