@@ -12,7 +12,7 @@ export default function TitleInput({ form: { field, change }, autoFocus }) {
       blurOnSubmit
       enterKeyHint="done"
       {...field('title')}
-      onChangeText={(text) => change({ title: text.replace(/\s*[\r\n]\s*/g, ' ') })}
+      onChangeText={(text) => change({ title: text.replace(/[\r\n]+/g, ' ') })}
       onSubmitEditing={Keyboard.dismiss}
     />
   );
