@@ -3,9 +3,12 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { chunks } from '../chunks.js';
+import { inTransaction } from './postgres-transaction.js';
+import { prepared } from './prepared.js';
 
 const CHANNEL = 'shared_team_task';
-const DEADLOCK = '40P01';
+// A deadlock, or another write took a unique value or deleted a row since this one looked.
+const LOST_RACE = ['40P01', '23505', '23503'];
 // NOTIFY takes 8,000 bytes, and a key is a UUID.
 const KEYS_PER_NOTICE = 150;
 const RECONNECT_MS = 500;
@@ -13,6 +16,11 @@ const RECONNECT_MS = 500;
 // Counters and epoch milliseconds are bigint columns that fit a Number.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
+
+const notify = prepared(
+  (db, $) => db.selectNoFrom(sql`pg_notify(${CHANNEL}, ${$.payload})`.as('sent')),
+  { givesRows: false },
+);
 
 // A broken connection also fails the query in progress, which is where it is handled.
 const ignore = () => {};
@@ -46,30 +54,33 @@ export async function openPostgres(connectionString) {
     keepAliveInitialDelayMillis: 10_000,
     idle_in_transaction_session_timeout: 30_000,
   };
-  const pool = new pg.Pool(connection)
+  const pool = new pg.Pool({ ...connection, pipeline: true })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
-  const kysely = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const kysely = Object.assign(new Kysely({ dialect: new PostgresDialect({ pool }) }), {
+    runPrepared: async ({ name, sql: text }, values) =>
+      (await pool.query({ name, text, values })).rows,
+  });
   const processId = randomUUID();
   const closing = new AbortController();
   await pool.query('select 1');
 
   async function write(work, retries = 3) {
     try {
-      return await kysely.transaction().execute(work);
+      return await inTransaction(pool, 'begin', work);
     } catch (error) {
-      if (error.code !== DEADLOCK || retries === 0) throw error;
+      if (!LOST_RACE.includes(error.code) || retries === 0) throw error;
       return write(work, retries - 1);
     }
   }
 
   return {
     kysely,
-    read: (work) => kysely.transaction().setIsolationLevel('repeatable read').execute(work),
+    read: (work) => inTransaction(pool, 'begin isolation level repeatable read', work),
     write,
     async announce(trx, keys) {
       for (const some of chunks(keys, KEYS_PER_NOTICE)) {
-        await sql`select pg_notify(${CHANNEL}, ${[processId, ...some].join()})`.execute(trx);
+        await notify(trx, { payload: [processId, ...some].join() });
       }
     },
     listen({ onKeys, onGap }) {

@@ -10,24 +10,29 @@ const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 export const slotsFor = (columns) =>
   Object.fromEntries(columns.map((column) => [column, slots[column]]));
 
+let statementCount = 0;
+
+function statementOf(query, options) {
+  const { sql, parameters, query: node } = query.compile();
+  const givesRows = node.kind === 'SelectQueryNode' || Boolean(node.returning);
+  return { sql, parameters, givesRows, ...options };
+}
+
 /**
- * A query on a hot path, built and compiled once for each engine. `build(db, $)` writes `$.name` for
- * a value; the result is called as `(db, { name })` and gives the rows.
+ * A query on a hot path, which Kysely builds and the database parses only once. `build(db, $)` writes
+ * `$.name` for a value; the result is called as `(db, { name })` and gives the rows. Inside a
+ * transaction, the failure of one that gives none may show only at a later query or at the commit.
  */
-export function prepared(build) {
-  const compiledByAdapter = new WeakMap();
+export function prepared(build, options) {
+  const name = `statement_${(statementCount += 1)}`;
+  const statementByHandle = new WeakMap();
   return async (db, values) => {
-    const executor = db.getExecutor();
-    if (!compiledByAdapter.has(executor.adapter))
-      compiledByAdapter.set(executor.adapter, build(db, slots).compile());
-    const compiled = compiledByAdapter.get(executor.adapter);
-    const parameters = compiled.parameters.map((each) =>
-      each instanceof Slot ? values[each.name] : each,
-    );
-    // SQLite answers in less time than Kysely's chain of promises takes, so it offers a way past that.
-    return (
-      db.runAtOnce?.(compiled.sql, parameters) ??
-      (await executor.executeQuery({ ...compiled, parameters })).rows
+    if (!statementByHandle.has(db))
+      statementByHandle.set(db, statementOf(build(db, slots), { name, ...options }));
+    const statement = statementByHandle.get(db);
+    return db.runPrepared(
+      statement,
+      statement.parameters.map((each) => (each instanceof Slot ? values[each.name] : each)),
     );
   };
 }

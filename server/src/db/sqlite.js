@@ -90,16 +90,19 @@ function groupCommitter(connection, transaction) {
 
 export function openSqlite(file) {
   const connection = openConnection(file);
-  const handle = (runAtOnce) =>
-    Object.assign(new Kysely({ dialect: new Dialect({ database: connection }) }), { runAtOnce });
+  const handle = (runPrepared) =>
+    Object.assign(new Kysely({ dialect: new Dialect({ database: connection }) }), { runPrepared });
+  const trx = handle(({ sql }, values) => connection.run(sql, values));
   // Queries on `kysely` wait for a transaction under way, which has `trx` to itself.
-  const kysely = handle((sql, values) =>
-    connection.inTransaction ? null : connection.run(sql, values),
+  const whenFree = (work) => kysely.getExecutor().provideConnection(work);
+  const kysely = handle(({ sql }, values) =>
+    connection.inTransaction
+      ? whenFree(async () => connection.run(sql, values))
+      : connection.run(sql, values),
   );
-  const trx = handle(connection.run);
 
   const transaction = (begin, work) =>
-    kysely.getExecutor().provideConnection(async () => {
+    whenFree(async () => {
       connection.run(begin);
       try {
         const result = await work(trx);
