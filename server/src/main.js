@@ -1,3 +1,4 @@
+import './small-heap.js';
 import { setTimeout as pause } from 'node:timers/promises';
 import { exitWith } from './exit.js';
 import { scheduleJobs } from './jobs/schedule.js';

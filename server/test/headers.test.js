@@ -7,7 +7,7 @@ import { temporaryFolder } from './support/storage.js';
 
 function standInWithWebApp(t) {
   const home = temporaryFolder();
-  const webRoot = join(home, 'dist');
+  const webRoot = join(home, 'my_expo_app');
   mkdirSync(join(webRoot, '_expo'), { recursive: true });
   writeFileSync(join(webRoot, 'index.html'), '<!doctype html>');
   writeFileSync(join(webRoot, '_expo/app-1a2b.js'), '');
@@ -17,9 +17,9 @@ function standInWithWebApp(t) {
 
 const headersOf = async (url, options) => Object.fromEntries((await fetch(url, options)).headers);
 
-test('pages, replies and refusals all carry the security headers', async (t) => {
+test('pages and their refusals carry the security headers', async (t) => {
   const { url } = await standInWithWebApp(t);
-  for (const path of ['/', '/join?code=ABCD2345', '/api/health', '/api/me', '/nothing']) {
+  for (const path of ['/', '/join?code=ABCD2345', '/nothing', '/api/nothing']) {
     const headers = await headersOf(url + path);
     assert.match(
       headers['content-security-policy'],
@@ -31,6 +31,16 @@ test('pages, replies and refusals all carry the security headers', async (t) => 
     assert.equal(headers['x-content-type-options'], 'nosniff');
     assert.equal(headers['x-frame-options'], 'SAMEORIGIN');
     assert.equal(headers['referrer-policy'], 'no-referrer');
+  }
+});
+
+test('a browser may not run, frame or guess the type of an API reply or refusal', async (t) => {
+  const { url } = await standInFor(t);
+  for (const path of ['/api/health', '/api/me']) {
+    const headers = await headersOf(url + path);
+    assert.equal(headers['content-security-policy'], "default-src 'none'; frame-ancestors 'none'");
+    assert.match(headers['strict-transport-security'], /max-age/);
+    assert.equal(headers['x-content-type-options'], 'nosniff');
   }
 });
 

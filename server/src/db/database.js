@@ -1,7 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { migrate } from './migrate.js';
-import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
 
 /**
@@ -17,7 +16,11 @@ import { openSqlite } from './sqlite.js';
  */
 export async function connect({ databaseUrl, file }) {
   try {
-    if (databaseUrl) return await openPostgres(databaseUrl);
+    if (databaseUrl) {
+      // Loaded on demand: a server on SQLite is spared the memory.
+      const { openPostgres } = await import('./postgres.js');
+      return await openPostgres(databaseUrl);
+    }
     mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
     return openSqlite(file);
   } catch (cause) {

@@ -6,6 +6,7 @@ import { changesJson, isEmpty } from './changes.js';
 import { sharedReader } from './shared-reader.js';
 
 const LONGEST_WAIT_SECONDS = 25;
+const JSON_TYPE = 'application/json; charset=utf-8';
 
 function feedQuery(request) {
   const { since, wait = '0', personal } = queryOf(request);
@@ -40,18 +41,17 @@ export function feedRoutes(app, { database, clock, hub }) {
       changes = await read();
       if (news.isPersonal) session = await findSession(database.kysely, tokenHash);
     }
-    return changesJson(changes, session, clock.now());
+    return { changes, session };
   }
 
   app.get('/teams/:teamId/changes', async (request, reply) => {
     const query = feedQuery(request);
-    const { params, session } = request;
+    const { teamId } = request.params;
     const watch =
-      query.waitMs > 0 &&
-      hub.watch({ teamId: params.teamId, userId: session.userId, ms: query.waitMs });
+      query.waitMs > 0 && hub.watch({ teamId, userId: request.session.userId, ms: query.waitMs });
     if (watch) reply.raw.once('close', watch.end);
-    const json = await waitForChanges(request, query, watch);
-    reply.type('application/json; charset=utf-8');
-    return json;
+    const { changes, session } = await waitForChanges(request, query, watch);
+    // Sent at once: a returned reply would wait until those of the whole team have been built.
+    return reply.type(JSON_TYPE).send(changesJson(changes, session, clock.now()));
   });
 }

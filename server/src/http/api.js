@@ -13,6 +13,7 @@ import { labelRoutes } from '../teams/label-routes.js';
 import { memberRoutes } from '../teams/member-routes.js';
 import { teamRoutes } from '../teams/routes.js';
 import { noSuchRoute } from './errors.js';
+import { secureApiReply } from './security-headers.js';
 
 const ROUTES = [
   authRoutes,
@@ -31,11 +32,6 @@ const ROUTES = [
 
 const ID = /^[\w-]+$/;
 
-function forbidCaching(_request, reply, done) {
-  reply.header('cache-control', 'no-store');
-  done();
-}
-
 function refuseMalformedIds({ params }, _reply, done) {
   done(Object.values(params).every((id) => ID.test(id)) ? undefined : noSuchRoute());
 }
@@ -52,7 +48,7 @@ function acceptEmptyJson(app) {
 export async function api(app, { services }) {
   acceptEmptyJson(app);
   app.decorateRequest('session', null);
-  app.addHook('onRequest', forbidCaching);
+  app.addHook('onRequest', secureApiReply);
   app.addHook('onRequest', authenticate(services));
   app.addHook('onRequest', refuseMalformedIds);
 

@@ -1,12 +1,13 @@
+import { relative } from 'node:path';
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import { linkRoutes } from '../invites/link-routes.js';
 import { api } from './api.js';
 import { BODY_LIMIT_KB, errorHandler, noSuchRoute } from './errors.js';
+import { securePage } from './security-headers.js';
 
 // The other properties of a database error can hold the values of a row.
 const withoutDetails = ({ name, code, stack }) => ({ type: name, code, stack });
@@ -25,19 +26,26 @@ export const createApp = (database, { trustProxy, logLevel }) =>
   });
 
 // File names under _expo/ hold their content's hash.
-const setCacheHeader = (response, path) =>
-  response.setHeader(
-    'cache-control',
-    path.includes('_expo') ? 'public, max-age=31536000, immutable' : 'no-cache',
-  );
+const cacheControlFor = (file) =>
+  file.startsWith('_expo') ? 'public, max-age=31536000, immutable' : 'no-cache';
+
+/** All that is not the API: the join page, the app link files and the web app. */
+async function pages(app, { settings }) {
+  app.addHook('onRequest', securePage);
+  app.setNotFoundHandler(() => Promise.reject(noSuchRoute()));
+  linkRoutes(app, settings);
+  if (settings.webRoot) {
+    await app.register(fastifyStatic, {
+      root: settings.webRoot,
+      cacheControl: false,
+      setHeaders: (response, path) =>
+        response.setHeader('cache-control', cacheControlFor(relative(settings.webRoot, path))),
+    });
+  }
+}
 
 export async function registerRoutes(app, services, settings) {
   app.setErrorHandler(errorHandler(services.database));
-  app.setNotFoundHandler(() => Promise.reject(noSuchRoute()));
-  // Without upgrade-insecure-requests, which would break plain HTTP on a home network.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   // Any origin is safe: a request is authorised by a header that only its sender can set, never by a cookie.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -52,12 +60,5 @@ export async function registerRoutes(app, services, settings) {
     zlibOptions: { level: 1 },
   });
   await app.register(api, { prefix: '/api', services });
-  linkRoutes(app, settings);
-  if (settings.webRoot) {
-    await app.register(fastifyStatic, {
-      root: settings.webRoot,
-      cacheControl: false,
-      setHeaders: setCacheHeader,
-    });
-  }
+  await app.register(pages, { settings });
 }
