@@ -1,13 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
+import { openJoinLink } from './src/navigation/destination';
 import SessionNavigator from './src/navigation/SessionNavigator';
+import { onLink } from './src/services/joinLinks';
 import { colors, shadow, size } from './src/ui/theme';
 import ToastHost from './src/ui/ToastHost';
 
 export default function App() {
+  // Outside the error boundary, or its restart would open the same link again.
+  useEffect(() => onLink(openJoinLink), []);
+
   return (
     <GestureHandlerRootView style={styles.window}>
       <SafeAreaProvider>
@@ -36,5 +42,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     backgroundColor: colors.card,
   },
-  fill: { flex: 1 },
+  // A sheet's backdrop is as wide as the window, which on a tablet is wider than the column.
+  fill: { flex: 1, overflow: 'hidden' },
 });

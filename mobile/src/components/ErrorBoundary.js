@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { session } from '../services/session';
 import Button from '../ui/Button';
 import WelcomeCard from './WelcomeCard';
 
@@ -10,15 +11,19 @@ export default class ErrorBoundary extends Component {
     return { hasFailed: true };
   }
 
+  handleRestart = () => {
+    const profile = session.getState().account?.profile;
+    const teamId = profile?.getState().teamId;
+    // The app returns to the last tab, which may be the one that fails.
+    if (teamId) profile.setView(teamId, { tab: 'Home' });
+    this.setState({ hasFailed: false });
+  };
+
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return (
       <WelcomeCard title="Something went wrong" text="Your tasks and unsent changes are safe.">
-        <Button
-          label="Back to the app"
-          isLarge
-          onPress={() => this.setState({ hasFailed: false })}
-        />
+        <Button label="Back to the app" isLarge onPress={this.handleRestart} />
       </WelcomeCard>
     );
   }

@@ -1,13 +1,15 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAccount } from '../hooks/useAccount';
 import { teamIn } from '../stores/profileStore';
 import SheetHost from '../ui/SheetHost';
+import { dropSheets, useSheets } from '../ui/sheets';
 import { colors } from '../ui/theme';
 import { goTo, useDestination } from './destination';
 import { Stack, STACK_OPTIONS } from './stacks';
@@ -21,6 +23,12 @@ const THEME = {
     text: colors.text,
     border: colors.line,
   },
+  // As every other text. On the web, the default is a font stack of React Navigation's own.
+  fonts: {
+    ...DefaultTheme.fonts,
+    medium: { fontFamily: 'System', fontWeight: '500' },
+    regular: { fontFamily: 'System', fontWeight: '400' },
+  },
 };
 
 // Every screen has the same address, and the browser's Back button still steps through them.
@@ -33,18 +41,31 @@ const LINKING = {
 
 const DOCUMENT_TITLE = { formatter: () => 'Shared Team Task' };
 
-function follow({ teamId, name, params, needsAccount }, navigation, account) {
+/** The other team's frame takes the destination from here. */
+function leaveFor(teamId, navigation, account) {
+  dropSheets();
+  // The screens close first, so that an editor can ask before its draft is lost.
+  if (navigation.getRootState().index > 0) navigation.dispatch(StackActions.popToTop());
+  else account.profile.switchTeam(teamId);
+}
+
+function follow(navigation, account) {
+  const { destination } = useDestination.getState();
+  if (!destination) return;
+  const { teamId, name, params, needsAccount } = destination;
   if (!account && (teamId || needsAccount)) return;
   const profile = account?.profile.getState();
   if (teamId && teamId !== profile.teamId) {
-    // The other team's frame takes the destination from here.
-    if (teamIn(profile, teamId)) account.profile.switchTeam(teamId);
+    if (teamIn(profile, teamId)) leaveFor(teamId, navigation, account);
     else if (profile.me) goTo(null);
     return;
   }
   if (name && !navigation.getRootState().routeNames.includes(name)) return;
   goTo(null);
-  if (name) navigation.navigate(name, params, { pop: name === 'Tabs' });
+  if (!name) return;
+  // A sheet left open would answer for a screen that is no longer in front.
+  dropSheets();
+  navigation.navigate(name, params, { pop: name === 'Tabs' });
 }
 
 /** One stack of screens with its sheets. A new `key` gives a new team or person a clean slate. */
@@ -53,23 +74,34 @@ export default function NavigationFrame({ children }) {
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
   const destination = useDestination((state) => state.destination);
+  const isUnderSheet = useSheets((state) => state.waiting.length > 0);
 
   useEffect(() => {
-    if (isReady && destination) follow(destination, navigation, account);
+    if (!isReady || !destination) return undefined;
+    follow(navigation, account);
+    return navigation.addListener('state', () => follow(navigation, account));
   }, [isReady, destination, navigation, account]);
 
   return (
     <>
-      <NavigationContainer
-        ref={navigation}
-        theme={THEME}
-        linking={LINKING}
-        documentTitle={DOCUMENT_TITLE}
-        onReady={() => setReady(true)}
+      <View
+        collapsable={false}
+        importantForAccessibility={isUnderSheet ? 'no-hide-descendants' : 'auto'}
+        style={styles.screens}
       >
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>{children}</Stack.Navigator>
-      </NavigationContainer>
+        <NavigationContainer
+          ref={navigation}
+          theme={THEME}
+          linking={LINKING}
+          documentTitle={DOCUMENT_TITLE}
+          onReady={() => setReady(true)}
+        >
+          <Stack.Navigator screenOptions={STACK_OPTIONS}>{children}</Stack.Navigator>
+        </NavigationContainer>
+      </View>
       <SheetHost />
     </>
   );
 }
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

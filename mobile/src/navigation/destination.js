@@ -7,3 +7,8 @@ export const useDestination = create(() => ({ destination: null }));
  * This is how links, pushes and sheets navigate: they may come before the screens that they lead to.
  */
 export const goTo = (destination) => useDestination.setState({ destination });
+
+export function openJoinLink(url) {
+  const [, code] = /[?&]code=([\w-]+)/.exec(url) ?? [];
+  if (code) goTo({ name: 'Join', params: { code: code.toUpperCase() } });
+}

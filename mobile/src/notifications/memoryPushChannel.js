@@ -11,5 +11,12 @@ function createEvent() {
 export function createMemoryPushChannel(token = null) {
   const [onReceive, receive] = createEvent();
   const [onOpen, open] = createEvent();
-  return { register: async () => token, onReceive, onOpen, receive, open };
+  return {
+    register: async () => token,
+    unregister: async () => {},
+    onReceive,
+    onOpen,
+    receive,
+    open,
+  };
 }

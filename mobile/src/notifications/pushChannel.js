@@ -1,12 +1,15 @@
-// PushChannel: register() gives the device's native token or null; onReceive and onOpen take a handler
-// of the push's data ({ teamId, taskId? }) and give the function that removes it.
+// PushChannel: register() gives the device's native token or null, and unregister() ends its pushes.
+// onReceive and onOpen take a handler of the push's data ({ teamId, taskId? }) and give the function
+// that removes it.
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner without this. The digest stays quiet by its channel and its payload.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -19,6 +22,7 @@ async function createChannels() {
   await Notifications.setNotificationChannelAsync('tasks', {
     name: 'Tasks and reminders',
     importance: HIGH,
+    enableVibrate: true,
   });
   await Notifications.setNotificationChannelAsync('digest', {
     name: 'Morning digest',
@@ -29,12 +33,20 @@ async function createChannels() {
 
 export const pushChannel = {
   async register({ mayAsk = true } = {}) {
+    // Expo Go has no token on Android, and on iOS only its own, which the relay cannot send to.
+    if (isRunningInExpoGo()) return null;
     await createChannels();
     const { granted } = await (mayAsk
       ? Notifications.requestPermissionsAsync()
       : Notifications.getPermissionsAsync());
     return granted ? (await Notifications.getDevicePushTokenAsync()).data : null;
   },
+
+  unregister: () =>
+    Promise.all([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]),
 
   onReceive(handler) {
     const subscription = Notifications.addNotificationReceivedListener((notification) =>

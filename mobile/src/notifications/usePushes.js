@@ -3,6 +3,7 @@ import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 import { goTo } from '../navigation/destination';
 import { savePushToken } from '../services/accountRequests';
+import { session } from '../services/session';
 import { pushChannel } from './pushChannel';
 
 export const usePushStatus = create(() => ({ isOff: false }));
@@ -39,6 +40,10 @@ export function usePushes(account) {
         ),
       ),
     ];
-    return () => stops.forEach((stop) => stop());
+    return () => {
+      stops.forEach((stop) => stop());
+      // Signed out: no task of theirs stays in the tray, and the token ends even if the server never hears.
+      if (!session.getState().account) pushChannel.unregister().catch(() => {});
+    };
   }, [account]);
 }

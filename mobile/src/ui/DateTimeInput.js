@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dateWords, timeOfDayWords, uses24HourClock } from '../utils/timeWords';
 import { atDeviceTime, deviceDate, deviceTime } from '../utils/teamZone';
 import Icon from './Icon';
@@ -14,16 +15,21 @@ const MODES = {
     icon: Icons.Calendar,
     prompt: 'Date',
     words: dateWords,
+    present: deviceDate,
     read: deviceDate,
     moment: (date) => atDeviceTime(date, '12:00'),
+    // A calendar shows the weekdays, which iOS's wheels do not.
+    pickerProps: { display: Platform.select({ ios: 'inline' }) },
   },
-  // On a day with no clock change, so that every time of day exists.
+  // In UTC, where every time of day exists, and where the picker and Hermes cannot disagree on an offset.
   time: {
     icon: Icons.Clock,
     prompt: 'Time',
     words: timeOfDayWords,
-    read: deviceTime,
-    moment: (time) => atDeviceTime('2001-01-10', time),
+    present: deviceTime,
+    read: (moment) => moment.toISOString().slice(11, 16),
+    moment: (time) => new Date(`2001-01-10T${time}:00Z`),
+    pickerProps: { timeZoneName: 'UTC' },
   },
 };
 
@@ -31,12 +37,13 @@ const MODES = {
 export default function DateTimeInput({ mode, label, value, onChange }) {
   // The moment that the picker opened on. It stays put, since Android's picker restarts when it changes.
   const [openedOn, setOpenedOn] = useState(null);
-  const { icon, prompt, words, read, moment } = MODES[mode];
+  const { icon, prompt, words, present, read, moment, pickerProps } = MODES[mode];
+  const insets = useSafeAreaInsets();
   const shown = value ? words(value) : prompt;
 
   const handleOpen = () => {
     Keyboard.dismiss();
-    setOpenedOn(moment(value || read(new Date())));
+    setOpenedOn(moment(value || present(new Date())));
   };
   const handleConfirm = (picked) => {
     setOpenedOn(null);
@@ -60,6 +67,11 @@ export default function DateTimeInput({ mode, label, value, onChange }) {
         is24Hour={uses24HourClock()}
         isDarkModeEnabled={false}
         themeVariant="light"
+        accentColor={colors.accentStrong}
+        buttonTextColorIOS={colors.accentStrong}
+        pickerStyleIOS={styles.picker}
+        modalStyleIOS={{ marginBottom: insets.bottom + space.s }}
+        {...pickerProps}
         onConfirm={handleConfirm}
         onCancel={() => setOpenedOn(null)}
       />
@@ -69,4 +81,5 @@ export default function DateTimeInput({ mode, label, value, onChange }) {
 
 const styles = StyleSheet.create({
   box: { ...inputBox, flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
+  picker: { alignItems: 'center' },
 });

@@ -1,14 +1,16 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from './theme';
+import { useFocusedInputInView } from './useFocusedInputInView';
 
 /** The scrolling body of every form and plain screen. `footer` stays in reach, above the keyboard. */
-export default function Page({ footer, isCentered, scrollRef, children }) {
+export default function Page({ footer, isCentered, children }) {
   const clearOfHomeBar = { paddingBottom: space.l + useSafeAreaInsets().bottom };
+  const scrollProps = useFocusedInputInView();
   return (
     <View style={styles.page}>
       <ScrollView
-        ref={scrollRef}
+        {...scrollProps}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icons } from './icons';
@@ -8,6 +8,9 @@ import { finishSheet } from './sheets';
 import { colors, radius, size, space } from './theme';
 
 const SLIDE_MS = 180;
+// On a phone the sheet is drawn in the app's own window. A native modal would cover the toasts and
+// escape the app's keyboard avoidance, and iOS fails to present one while the last is still leaving.
+const HAS_OWN_WINDOW = Platform.OS === 'web';
 
 export default function Sheet({ sheet }) {
   const [closing, setClosing] = useState(null);
@@ -18,45 +21,49 @@ export default function Sheet({ sheet }) {
   const handleDismiss = () => close();
 
   return (
-    <Modal
-      isVisible={!closing}
-      aria-label="Dialog"
-      onBackdropPress={handleDismiss}
-      onBackButtonPress={handleDismiss}
-      onModalHide={() => finishSheet(sheet, closing?.result)}
-      animationInTiming={SLIDE_MS}
-      animationOutTiming={SLIDE_MS}
-      backdropTransitionInTiming={SLIDE_MS}
-      backdropTransitionOutTiming={SLIDE_MS}
-      backdropColor={colors.backdrop}
-      backdropOpacity={0.5}
-      deviceWidth={width}
-      style={styles.modal}
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={handleDismiss}
+      style={StyleSheet.absoluteFill}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, { paddingTop: isFullScreen ? 0 : insets.top + space.xl }]}
+      <Modal
+        isVisible={!closing}
+        coverScreen={HAS_OWN_WINDOW}
+        aria-label={props.title ?? 'Dialog'}
+        onBackdropPress={handleDismiss}
+        onBackButtonPress={handleDismiss}
+        onModalHide={() => finishSheet(sheet, closing?.result)}
+        animationInTiming={SLIDE_MS}
+        animationOutTiming={SLIDE_MS}
+        backdropTransitionInTiming={SLIDE_MS}
+        backdropTransitionOutTiming={SLIDE_MS}
+        backdropColor={colors.backdrop}
+        backdropOpacity={0.5}
+        deviceWidth={width}
+        style={styles.modal}
       >
-        <View
-          style={[
-            styles.panel,
-            { paddingBottom: insets.bottom },
-            isFullScreen && [styles.full, { paddingTop: insets.top }],
-          ]}
-        >
-          <Content {...props} close={close} />
-          {!isFullScreen && (
-            <IconButton
-              icon={Icons.X}
-              label="Close"
-              color={colors.muted}
-              onPress={handleDismiss}
-              style={styles.close}
-            />
-          )}
+        <View style={[styles.frame, { paddingTop: isFullScreen ? 0 : insets.top + space.xl }]}>
+          <View
+            style={[
+              styles.panel,
+              { paddingBottom: insets.bottom },
+              isFullScreen && [styles.full, { paddingTop: insets.top }],
+            ]}
+          >
+            <Content {...props} close={close} />
+            {!isFullScreen && (
+              <IconButton
+                icon={Icons.X}
+                label="Close"
+                color={colors.muted}
+                onPress={handleDismiss}
+                style={styles.close}
+              />
+            )}
+          </View>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </Modal>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import Button from './Button';
@@ -6,17 +7,24 @@ import { colors, radius, size, space } from './theme';
 import Words from './Words';
 
 function PlainToast({ isVisible, text1, props: { action, isError }, hide }) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (isVisible && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text1);
+  }, [isVisible, text1]);
+
   if (!isVisible) return null;
   const handleAction = () => {
     hide();
     action.onPress();
   };
   return (
-    <View role="status" aria-live="polite" style={[styles.toast, isError && styles.error]}>
-      <Words numberOfLines={isError ? undefined : 2} style={styles.text}>
-        {text1}
-      </Words>
-      {action && <Button kind="link" label={action.label} onPress={handleAction} />}
+    <View style={styles.frame}>
+      <View role="status" aria-live="polite" style={[styles.toast, isError && styles.error]}>
+        <Words numberOfLines={isError ? undefined : 2} style={styles.text}>
+          {text1}
+        </Words>
+        {action && <Button kind="link" label={action.label} onPress={handleAction} />}
+      </View>
     </View>
   );
 }
@@ -29,9 +37,15 @@ export default function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    width: '92%',
+  // Clear of the header's Back button.
+  frame: {
+    width: '100%',
     maxWidth: size.column,
+    paddingLeft: size.target + space.xs,
+    paddingRight: space.s,
+    pointerEvents: 'box-none',
+  },
+  toast: {
     minHeight: size.primary,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export const useSheets = create(() => ({ waiting: [] }));
@@ -10,6 +11,7 @@ let lastKey = 0;
  */
 export const openSheet = (Content, props = {}, { isFullScreen = false } = {}) =>
   new Promise((resolve) => {
+    Keyboard.dismiss();
     lastKey += 1;
     const sheet = { key: lastKey, Content, props, isFullScreen, resolve };
     useSheets.setState(({ waiting }) => ({ waiting: [...waiting, sheet] }));
