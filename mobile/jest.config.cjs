@@ -1,7 +1,12 @@
-const project = (platform) => ({
+// Away from UTC, so that a mix-up of zones shows.
+process.env.TZ = 'Europe/Istanbul';
+// Leaves Node's fetch in place, for the tests' own calls to the server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: ['<rootDir>/test/*.test.js'],
+  testMatch: ['<rootDir>/test/phone/*.test.js'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/support/nativeFakes.js',
@@ -16,4 +21,7 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 600_000 };
+const build = { displayName: 'build', testMatch: ['<rootDir>/test/build.test.js'] };
+
+// The first run transforms all of React Native.
+module.exports = { projects: [phone('ios'), phone('android'), build], testTimeout: 600_000 };

@@ -1,3 +1,4 @@
+// Only what is native is faked. The app's own modules, and the libraries' JavaScript, run as they are.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -8,22 +9,39 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-modal-datetime-picker', () => () => null);
+
+const mockDialog = () => ({ open: jest.fn(), dismiss: jest.fn() });
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
+  mockDialog(),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () =>
+  mockDialog(),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () =>
+  mockDialog(),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () =>
+  mockDialog(),
+);
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: jest.fn(() => false),
+}));
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
-  getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
+  getCalendars: () => [{ timeZone: process.env.TZ, uses24hourClock: true }],
 }));
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: async () => null,
-  setItemAsync: async () => {},
-  deleteItemAsync: async () => {},
-}));
-jest.mock('../../src/services/joinLinks', () => ({ onLink: () => {} }));
-jest.mock('../../src/notifications/pushChannel', () => ({
-  pushChannel: jest
-    .requireActual('../../src/notifications/memoryPushChannel')
-    .createMemoryPushChannel(),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('./fakeNotifications'));
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
+  const keychain = new Map();
+  return {
+    getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value, key) => keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key) => keychain.delete(key),
+  };
+});

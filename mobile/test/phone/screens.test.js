@@ -1,0 +1,161 @@
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
+import { DAY_MS } from '@shared-team-task/core';
+import { screen } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { Share } from 'react-native';
+import { mailedCode } from '../../../server/test/support/api-client';
+import { control, enter, field, press, see, seeNo } from '../support/gestures';
+import { setUpPhone } from '../support/phone';
+
+const phone = setUpPhone();
+const rendered = new Set();
+
+/** Notes which components are on the phone, and checks what every input must have. */
+function look() {
+  for (const { type, props } of screen.UNSAFE_root.findAll(() => true)) {
+    rendered.add(type.name);
+    if (type !== 'TextInput') continue;
+    expect(Object.keys(props)).toEqual(
+      expect.arrayContaining(['autoComplete', 'textContentType', 'placeholderTextColor']),
+    );
+  }
+}
+
+async function open(name, text) {
+  await press(name);
+  await see(text);
+  look();
+}
+
+async function visit(name, text, leaveBy = 'Back') {
+  await open(name, text);
+  await press(leaveBy);
+  await seeNo(text);
+}
+
+const visitSheet = (name, text) => visit(name, text, 'Close');
+
+test('a newcomer signs in, gives a name, creates a team and signs out', async () => {
+  await phone.launch();
+  await visit('Have an invite code?', 'Join a team');
+  await enter('Email', 'nia@example.com');
+  await press('Send code');
+  await field('Code');
+  await enter('Code', mailedCode({ mails: await phone.server.mails() }, 'nia@example.com'));
+  await open('Sign in', 'What should we call you?');
+  await enter('Your name', 'Nia');
+  await open('Continue', 'Create a team');
+  await enter('Team name', 'Flat');
+  await open('Create team', 'Nothing assigned to you');
+
+  await phone.quit();
+  await phone.launch();
+  await press('Settings');
+  await press('Sign out');
+  await field('Email');
+  await phone.quit();
+  await phone.launch();
+  expect(await field('Email')).toBeOnTheScreen();
+});
+
+test('a member ticks, snoozes, finishes and declines', async () => {
+  const { mara, ana, server } = phone;
+  const assigneeIds = [ana.id];
+  await mara.createTask({ title: 'Clean grinder', assigneeIds, steps: ['Brush'] });
+  await mara.createTask({ title: 'Order milk', assigneeIds });
+  await mara.createTask({ title: 'Sweep', assigneeIds });
+  // Ads start on a team's second day.
+  await server.advance(2 * DAY_MS);
+  await phone.launch(ana);
+
+  await open('Clean grinder', 'Brush');
+  await press('Brush');
+  await see(/ticked “Brush”/);
+  await open('Snooze', 'Snooze for how long?');
+  await press('1 hour');
+  await press(/^1 snoozed/);
+  await see('Snoozed');
+  look();
+  await press('Back');
+
+  await open('Done: Order milk', 'Ads keep this app free');
+  await open('Don’t allow', 'Advertisement');
+  await press('Close ad');
+
+  await open('Sweep', 'Decline');
+  await open('Decline', 'Why can’t you do it?');
+  await enter('Reason', 'Off today');
+  await open('Decline task', 'Nothing assigned to you');
+  await open(/^Inbox/, /Sweep/);
+});
+
+test('an owner walks through the lists, the editor, the team and the settings', async () => {
+  const { mara, ana } = phone;
+  await mara.post(`${mara.path}/categories`, { name: 'Cleaning' });
+  await mara.createSeries({
+    template: { title: 'Open up', assigneeIds: [mara.id, ana.id] },
+    kind: 'daily',
+    timeOfDay: '10:00',
+    takeTurns: true,
+  });
+  await phone.launch(mara);
+
+  await press('All tasks');
+  await open(/^Repeating/, /take turns/);
+  await open('Open up', 'Next dates');
+  await open('Edit', 'Edit repeating task');
+  await open('Category, location and notes', 'Category');
+  await press('Back');
+  await see('Next dates');
+  await press('Back');
+  await press('Back');
+
+  await open('Team', 'Invite by email');
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await press('Share link');
+  const { invite } = await mara.get(`${mara.path}/code`);
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(invite.link) });
+  await visitSheet('Ana', 'Remove from team');
+  await open('Categories', 'New category');
+  await visitSheet('Rename Cleaning', 'Rename category');
+  await press('Back');
+  await visit('Team settings', 'First closed day');
+
+  await open('Settings', 'Morning digest');
+  await visitSheet(/Switch team/, 'Your teams');
+  await visit('Privacy policy', 'Who sees it');
+  await visitSheet('Delete account', 'Delete your account?');
+
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false });
+  await visitSheet(/^Offline/, 'Unsent changes');
+});
+
+test('someone who joins with only a name can add an email', async () => {
+  const { invite } = await phone.mara.get(`${phone.mara.path}/code`);
+  await phone.launch(null, { link: `sharedteamtask://join?code=${invite.code}` });
+  await see('Join Café');
+  await enter('Your name', 'Ben');
+  await press('Join');
+  await open('Add email', /sign in on a new phone/);
+  expect(await control('Send code')).toBeOnTheScreen();
+});
+
+test('a first start with no connection waits, and stays signed in', async () => {
+  const refusal = jest.spyOn(jest.requireActual('node:http'), 'request').mockImplementation(() => {
+    throw new Error('No connection');
+  });
+  await phone.launch(phone.ana);
+  await see('Waiting for a connection');
+  look();
+  refusal.mockRestore();
+  expect(await see('Nothing assigned to you')).toBeOnTheScreen();
+});
+
+test('the tests above have rendered every screen and sheet', () => {
+  const all = readdirSync('src', { recursive: true })
+    .filter((path) => /(Screen|Modal)\.js$/.test(path))
+    .map((path) => basename(path, '.js'));
+  expect(all).toContain('HomeScreen');
+  expect(all.filter((name) => !rendered.has(name))).toEqual([]);
+});
