@@ -106,6 +106,11 @@ test('an owner walks through the lists, the editor, the team and the settings', 
   await open('Open up', 'Next dates');
   await open('Edit', 'Edit repeating task');
   await open('Category, location and notes', 'Category');
+  await press('Category: None');
+  await control('Close');
+  look();
+  await press('Close');
+  await see('Edit repeating task');
   await press('Back');
   await see('Next dates');
   await press('Back');
