@@ -23,5 +23,9 @@ const phone = (platform) => ({
 
 const build = { displayName: 'build', testMatch: ['<rootDir>/test/build.test.js'] };
 
-// The first run transforms all of React Native.
-module.exports = { projects: [phone('ios'), phone('android'), build], testTimeout: 600_000 };
+module.exports = {
+  projects: [phone('ios'), phone('android'), build],
+  maxWorkers: 2,
+  // The first run transforms all of React Native.
+  testTimeout: 600_000,
+};
