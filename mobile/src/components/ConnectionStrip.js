@@ -9,10 +9,11 @@ import { colors, size, space } from '../ui/theme';
 import Words from '../ui/Words';
 import UnsentModal from './UnsentModal';
 
-function troubleWith({ unsent, stuck, isUnsaved }, isOffline) {
-  if (unsent.length > 0 && isUnsaved) return 'This device is full – keep the app open';
+function troubleWith({ unsent, stuck, isUnsaved, isDelayed }, isOffline) {
+  if (isUnsaved) return 'This device is full – keep the app open';
   if (unsent.length > 0 && unsent[0].name === stuck) return 'A change cannot be sent';
-  return isOffline ? 'Offline – changes will sync' : null;
+  if (isOffline) return 'Offline – changes will sync';
+  return isDelayed ? 'Server busy – changes will sync' : null;
 }
 
 export default function ConnectionStrip() {

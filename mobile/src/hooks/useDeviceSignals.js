@@ -10,9 +10,10 @@ NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: fal
 /** Tells the account when the app is in front, whether the device has a network, and its time zone. */
 export function useDeviceSignals(account) {
   useEffect(() => {
-    const appState = AppState.addEventListener('change', (state) =>
-      account.setForeground(state !== 'background'),
-    );
+    const noteAppState = (state) => account.setForeground(state !== 'background');
+    // Android can rebuild the screens while the account lives on, and the change comes before them.
+    noteAppState(AppState.currentState);
+    const appState = AppState.addEventListener('change', noteAppState);
     const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
       account.setConnected(isConnected !== false),
     );

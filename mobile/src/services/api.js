@@ -9,7 +9,7 @@ export class ApiError extends Error {
     this.code = code;
     this.fields = fields;
     this.status = response?.status;
-    this.retryAfterMs = Number(response?.headers['retry-after'] ?? 0) * 1000;
+    this.retryAfterMs = (Number(response?.headers['retry-after']) || 0) * 1000;
   }
 
   /** Whether the same request may succeed later. */
@@ -28,17 +28,21 @@ export const offlineError = (response) =>
     response,
   );
 
-/** Gives `request(method, path, { token, body, params, signal, timeout })`, which throws only ApiError. */
+/**
+ * Gives `request(method, path, { token, body, params, signal, timeout, expects })`, which throws only
+ * ApiError. `expects` is a key without which a reply is not the server's.
+ */
 export function createApi({ baseUrl, adapter }) {
   const http = create({ baseURL: `${baseUrl}/api`, adapter, validateStatus: null });
-  return async (method, url, { token, body, timeout = TIMEOUT_MS, ...options } = {}) => {
+  return async (method, url, { token, body, expects, timeout = TIMEOUT_MS, ...options } = {}) => {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     const response = await http
       .request({ method, url, headers, data: body, timeout, ...options })
       .catch(() => null);
     // A Wi-Fi login page or a proxy may answer in the server's place, with any status.
     const json = typeof response?.data === 'object' ? response.data : null;
-    if (json && response.status < 300) return json;
-    throw json?.error?.code ? new ApiError(json.error, response) : offlineError(response);
+    if (json && response.status < 300 && (!expects || expects in json)) return json;
+    const isRefusal = typeof json?.error?.code === 'string';
+    throw isRefusal ? new ApiError(json.error, response) : offlineError(response);
   };
 }

@@ -42,15 +42,20 @@ export function createProfileStore({ storage, request, device }) {
   let cancelViewSave = () => {};
 
   return Object.assign(store, {
-    load: async () => store.setState((await storage.read(PROFILE_NAME)) ?? {}),
+    async load() {
+      const stored = await storage.read(PROFILE_NAME);
+      if (stored?.me) store.setState(stored);
+    },
+
     noteServerTime,
 
     /** The server's time, so that a wrong device clock misjudges nothing. */
     now: () => device.now() + store.getState().clockOffset,
 
-    refresh: ({ teamId, signal } = {}) => receive(request('GET', '/me', { signal }), teamId),
+    refresh: ({ teamId, signal } = {}) =>
+      receive(request('GET', '/me', { signal, expects: 'user' }), teamId),
 
-    change: (body) => receive(request('PATCH', '/me', { body })),
+    change: (body) => receive(request('PATCH', '/me', { body, expects: 'user' })),
 
     switchTeam(teamId) {
       update({ teamId });

@@ -18,39 +18,61 @@ function isReached(entry, cursor) {
   return !isUnsent(entry) && wanted.epoch === have.epoch && wanted.counter <= have.counter;
 }
 
-export function createQueueStore({ storage, makeRoom, device }) {
-  const store = createStore(() => ({ entries: [], unsent: [], isUnsaved: false, stuck: null }));
+/** `stuck` (an entry's name) and `isDelayed` are the sender's. `isUnsaved` means that storage is full. */
+export function createQueueStore({ storage, device }) {
+  const store = createStore(() => ({
+    entries: [],
+    unsent: [],
+    isUnsaved: false,
+    isDelayed: false,
+    stuck: null,
+  }));
   const entries = () => store.getState().entries;
-  const publish = (next) => store.setState({ entries: next, unsent: next.filter(isUnsent) });
+  // The names of entries that storage lacks, and of removed ones that it still has.
+  const [unsaved, leaving] = [new Set(), new Set()];
   let lastOrder = 0;
   let storageTurn = Promise.resolve();
 
-  /** Storage calls run in the order in which they were asked for. */
+  function publish(next) {
+    const unsent = next.filter(isUnsent);
+    const isUnsaved = unsent.some(({ name }) => unsaved.has(name));
+    store.setState({ entries: next, unsent, isUnsaved });
+  }
+
+  /** Storage calls run in the order in which they were asked for. One that fails gives undefined. */
   function inTurn(work) {
-    storageTurn = storageTurn.then(work).catch(() => store.setState({ isUnsaved: true }));
+    storageTurn = storageTurn.then(work).catch(() => {});
     return storageTurn;
   }
 
   const persist = (changed) =>
     inTurn(async () => {
-      const write = () => storage.write(changed.map((entry) => [entry.name, entry]));
-      await write().catch(() => makeRoom().then(write));
+      const unsavedBefore = unsaved.size;
+      await storage.write(changed.map((entry) => [entry.name, entry])).then(
+        () => changed.forEach(({ name }) => unsaved.delete(name)),
+        () => changed.forEach(({ name }) => unsaved.add(name)),
+      );
+      if (unsaved.size !== unsavedBefore) publish(entries());
     });
 
   function remove(gone) {
     if (gone.length === 0) return undefined;
     const names = gone.map((entry) => entry.name);
-    publish(entries().filter((entry) => !names.includes(entry.name)));
-    return inTurn(() => storage.remove(names));
+    names.forEach((name) => leaving.add(name));
+    publish(entries().filter((entry) => !leaving.has(entry.name)));
+    return inTurn(async () => {
+      await storage.remove(names);
+      names.forEach((name) => leaving.delete(name));
+    });
   }
 
   return Object.assign(store, {
     /** Takes in what is stored: at start, and later whatever another tab has left there. */
     load: () =>
       inTurn(async () => {
-        const known = new Set(entries().map((entry) => entry.name));
-        const names = (await storage.namesUnder(PREFIX)).filter((name) => !known.has(name));
-        const found = (await Promise.all(names.map(storage.read))).filter((entry) => entry?.action);
+        const known = new Set([...entries().map((entry) => entry.name), ...leaving]);
+        const stored = await storage.readAll(PREFIX, (name) => !known.has(name));
+        const found = stored.filter((entry) => entry.action);
         if (found.length === 0) return;
         lastOrder = found.reduce((latest, entry) => Math.max(latest, entry.order), lastOrder);
         publish([...entries(), ...found].sort((one, other) => one.order - other.order));
@@ -75,17 +97,23 @@ export function createQueueStore({ storage, makeRoom, device }) {
 
     whenSaved: () => storageTurn,
 
+    /** Waits for storage, after offering it once more what it had no room for. */
+    save() {
+      const waiting = store.getState().unsent.filter(({ name }) => unsaved.has(name));
+      return waiting.length > 0 ? persist(waiting) : storageTurn;
+    },
+
+    isRemovedElsewhere: ({ name }) =>
+      inTurn(async () => !unsaved.has(name) && (await storage.namesUnder(name)).length === 0),
+
     acknowledge({ name }, cursor) {
       publish(entries().map((entry) => (entry.name === name ? { ...entry, cursor } : entry)));
       const acknowledged = entries().filter((entry) => entry.name === name);
       if (acknowledged.length > 0) persist(acknowledged);
     },
 
-    /** Removes an action that will never apply, after those that depend on it. */
-    async drop(entry) {
-      await remove(entries().filter(({ after }) => after === entry.action.id));
-      await remove([entry]);
-    },
+    /** Removes an action that will never apply, with the one that depends on it. */
+    drop: (entry) => remove([...entries().filter(({ after }) => after === entry.action.id), entry]),
 
     /** The actions that a team's state at `cursor` does not show yet. */
     entriesAhead: (teamId, cursor) =>

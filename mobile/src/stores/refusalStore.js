@@ -1,7 +1,23 @@
+import { pick } from '@shared-team-task/core';
 import { createStore } from 'zustand/vanilla';
 import { subjectOf } from './queueStore.js';
 
 const PREFIX = 'refused/';
+
+/** The later draft, with what was typed only in the earlier one. */
+function mergedDraft(earlier, later) {
+  if (!earlier || !later) return earlier ?? later;
+  const isTyped = ({ initial, values }, key) =>
+    JSON.stringify(values[key]) !== JSON.stringify(initial[key]);
+  const keys = Object.keys(earlier.values).filter(
+    (key) => isTyped(earlier, key) && !isTyped(later, key),
+  );
+  return {
+    ...later,
+    initial: { ...later.initial, ...pick(earlier.initial, keys) },
+    values: { ...later.values, ...pick(earlier.values, keys) },
+  };
+}
 
 /** The actions that the server refused, one notice per task, kept until the person has seen it. */
 export function createRefusalStore({ storage }) {
@@ -14,7 +30,7 @@ export function createRefusalStore({ storage }) {
     async add(entry, { code, message }) {
       const name = PREFIX + subjectOf(entry);
       const earlier = store.getState().notices.find((notice) => notice.name === name);
-      // The first refusal is the cause of those that follow; the last text is what was typed last.
+      // The first refusal is the cause of those that follow.
       const notice = {
         ...(earlier ?? {
           name,
@@ -24,8 +40,7 @@ export function createRefusalStore({ storage }) {
           code,
           message,
         }),
-        actionIds: [...(earlier?.actionIds ?? []), entry.action.id],
-        draft: entry.draft ?? earlier?.draft,
+        draft: mergedDraft(earlier?.draft, entry.draft),
         reason: entry.action.reason ?? earlier?.reason,
       };
       store.setState({ notices: [...without(name), notice] });
@@ -35,7 +50,7 @@ export function createRefusalStore({ storage }) {
 
     dismiss({ name }) {
       store.setState({ notices: without(name) });
-      return storage.remove([name]);
+      storage.remove([name]).catch(() => {});
     },
   });
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createApi } from '../services/api.js';
 import { openAccount } from '../sync/account.js';
+import { backoffMs, sleep } from '../sync/sleeper.js';
 
 /**
  * The one state that decides what the app shows: starting, signed out (`account` null) or signed in.
@@ -11,12 +12,31 @@ export function createSessionStore(device) {
   const store = createStore(() => ({ isStarting: true, account: null, wasExpired: false }));
   const api = createApi(device);
 
-  async function end(wipe) {
+  /** Another tab may since have stored another person's session, which must stay. */
+  async function replaceSecret(token, next) {
+    const stored = await device.secrets.read();
+    if ((stored?.token ?? stored?.signedOutToken) !== token) return;
+    await (next ? device.secrets.write(next) : device.secrets.clear());
+  }
+
+  async function end(wipe, nextSecret) {
     const { account } = store.getState();
     if (!account) return;
     const closed = account.close(wipe);
     store.setState({ account: null, wasExpired: wipe === 'cache' });
-    await Promise.all([closed, device.secrets.clear()]);
+    await Promise.all([closed, replaceSecret(account.token, nextSecret)]);
+  }
+
+  /** Keeps trying, since the server sends this device the person's pushes until it hears. */
+  async function endOnServer(token) {
+    for (let failures = 1; ; failures += 1) {
+      const error = await api('POST', '/auth/sign-out', { token }).then(
+        () => null,
+        (failure) => failure,
+      );
+      if (!error?.isPassing) return replaceSecret(token, null);
+      await sleep(device, backoffMs(failures, error, device.random));
+    }
   }
 
   async function open(credentials) {
@@ -36,8 +56,9 @@ export function createSessionStore(device) {
     request: api,
 
     async start() {
-      const credentials = await device.secrets.read();
-      if (credentials) await open(credentials);
+      const stored = await device.secrets.read();
+      if (stored?.signedOutToken) endOnServer(stored.signedOutToken);
+      if (stored?.token) await open(stored);
       else store.setState({ isStarting: false });
     },
 
@@ -49,9 +70,8 @@ export function createSessionStore(device) {
 
     async signOut() {
       const { token } = store.getState().account;
-      await end('all');
-      // Offline, the token is gone from this device all the same.
-      api('POST', '/auth/sign-out', { token }).catch(() => {});
+      await end('all', { signedOutToken: token });
+      endOnServer(token);
     },
 
     async deleteAccount(confirm) {

@@ -31,8 +31,11 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
       return reply;
     } catch (error) {
       if (signal.aborted || closing.signal.aborted) throw error;
-      if (error.code === 'unauthenticated') onUnauthenticated();
-      else if (isProbe) setReachable(!error.isUnreachable);
+      if (error.code === 'unauthenticated') {
+        // At once, or the sender would take the 401 for its action's refusal.
+        closing.abort();
+        onUnauthenticated();
+      } else if (isProbe) setReachable(!error.isUnreachable);
       throw error;
     }
   }
@@ -40,19 +43,39 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
   function setReachable(isReachable) {
     if (isReachable === network.getState().isReachable) return;
     network.setState({ isReachable });
-    if (isReachable) sender.retryNow();
+    if (isReachable) sender.wake();
   }
 
-  function makeRoom() {
-    boards.forEach((board) => board.forgetCache());
-    return storage.clear(CACHE_PREFIX);
+  function refillCache() {
+    boards.get(profile.getState().teamId)?.cache.saveIfGone();
   }
 
-  const profile = createProfileStore({ storage, request, device });
-  const queue = createQueueStore({ storage, makeRoom, device });
-  const refusals = createRefusalStore({ storage });
+  /** On a full device the teams' caches make way, and then take what room is left. */
+  async function writeBeforeCaches(entries) {
+    try {
+      await storage.write(entries);
+    } catch {
+      await storage.clear(CACHE_PREFIX);
+      await storage.write(entries).finally(refillCache);
+    }
+  }
+
+  const vitalStorage = { ...storage, write: writeBeforeCaches };
+  const profile = createProfileStore({ storage: vitalStorage, request, device });
+  const queue = createQueueStore({ storage: vitalStorage, device });
+  const refusals = createRefusalStore({ storage: vitalStorage });
   await Promise.all([profile.load(), queue.load(), refusals.load()]);
-  const sender = startSender({ queue, refusals, request, device, signal: closing.signal });
+
+  const isFormerTeam = (teamId) =>
+    profile.getState().me !== null && !teamIn(profile.getState(), teamId);
+  const sender = startSender({
+    queue,
+    refusals,
+    request,
+    isFormerTeam,
+    device,
+    signal: closing.signal,
+  });
 
   function boardOf(teamId) {
     if (!boards.has(teamId))
@@ -62,33 +85,34 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
 
   let isInForeground = true;
   let stopFeed = () => {};
+  closing.signal.addEventListener('abort', () => stopFeed());
 
   function restartFeed() {
     stopFeed();
+    refillCache();
     if (!isInForeground || closing.signal.aborted) return;
     const { teamId } = profile.getState();
     stopFeed = startFeed({ board: teamId && boardOf(teamId), profile, request, device });
   }
 
-  function forgetTeam(teamId) {
-    boards.get(teamId)?.forgetCache();
-    storage.clear(`${CACHE_PREFIX}${teamId}/`);
-    queue
-      .getState()
-      .entries.filter((entry) => entry.teamId === teamId && !isUnsent(entry))
-      .forEach(queue.drop);
+  function forgetFormerTeams(knownTeams) {
+    for (const { id } of knownTeams.filter((team) => isFormerTeam(team.id))) {
+      boardOf(id).cache.remove();
+      boards.delete(id);
+    }
+    const { entries } = queue.getState();
+    entries.filter((entry) => !isUnsent(entry) && isFormerTeam(entry.teamId)).forEach(queue.drop);
   }
 
   profile.subscribe((state, before) => {
     if (state.teamId !== before.teamId) restartFeed();
-    if (state.me !== before.me)
-      before.me?.teams.filter(({ id }) => !teamIn(state, id)).forEach(({ id }) => forgetTeam(id));
+    if (state.me !== before.me) forgetFormerTeams(before.me?.teams ?? []);
   });
 
   /** Call on a reconnect or a push: whatever is waiting to retry goes now. */
   function syncNow() {
     restartFeed();
-    queue.load().then(sender.retryNow);
+    queue.load().then(sender.startOver);
   }
 
   restartFeed();
@@ -114,9 +138,9 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
       return parsed;
     },
 
-    async discard(entry) {
-      await queue.drop(entry);
-      sender.retryNow();
+    discard(entry) {
+      queue.drop(entry);
+      sender.startOver();
     },
 
     setForeground(value) {
@@ -134,7 +158,6 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
     /** Stops all work. `wipe` is "all" at sign-out, or "cache" when the queue should await a new sign-in. */
     async close(wipe) {
       closing.abort();
-      stopFeed();
       await queue.whenSaved();
       storage.seal();
       const prefixes = { all: [''], cache: [CACHE_PREFIX, PROFILE_NAME] }[wipe] ?? [];

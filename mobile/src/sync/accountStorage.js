@@ -30,8 +30,11 @@ export function accountStorage(asyncStorage, userId) {
   return {
     namesUnder,
     read,
-    readAll: async (prefix) =>
-      (await Promise.all((await namesUnder(prefix)).map(read))).filter(Boolean),
+    /** The values under `prefix` whose names pass `isWanted`. */
+    async readAll(prefix, isWanted = () => true) {
+      const names = await namesUnder(prefix).catch(() => []);
+      return (await Promise.all(names.filter(isWanted).map(read))).filter(Boolean);
+    },
     writeJson,
     write: (entries) => writeJson(entries.map(([name, value]) => [name, JSON.stringify(value)])),
     remove,

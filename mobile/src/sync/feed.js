@@ -1,4 +1,4 @@
-import { backoffMs, createSleeper } from './sleeper.js';
+import { backoffMs, sleep } from './sleeper.js';
 
 const HOLD_SECONDS = 25;
 const FULL_LOAD_TIMEOUT_MS = 90_000;
@@ -11,8 +11,9 @@ const TEAMLESS_POLL_MS = 3000;
 export function startFeed({ board, profile, request, device }) {
   const controller = new AbortController();
   const { signal } = controller;
-  const sleeper = createSleeper(device.schedule);
+  const pause = (ms) => sleep(device, ms, signal);
   const personal = () => profile.getState().me?.personal;
+  let failures = 0;
 
   /** Whether the reply brought anything. */
   async function fetchChanges(wait) {
@@ -20,6 +21,7 @@ export function startFeed({ board, profile, request, device }) {
     const changes = await request('GET', `/teams/${board.getState().teamId}/changes`, {
       params: { since, wait, personal: personal() },
       timeout: since ? REPLY_TIMEOUT_MS + wait * 1000 : FULL_LOAD_TIMEOUT_MS,
+      expects: 'cursor',
       // A held request that breaks says nothing about the connection; the plain one after it does.
       isProbe: wait === 0,
       signal,
@@ -35,39 +37,36 @@ export function startFeed({ board, profile, request, device }) {
   async function follow() {
     await board.loaded;
     await fetchChanges(0);
+    failures = 0;
     while (!signal.aborted) {
       const started = device.now();
       const hadNews = await fetchChanges(HOLD_SECONDS).catch((error) =>
         error.code === 'offline' ? null : Promise.reject(error),
       );
-      if (!hadNews && device.now() - started < POLL_MS) await sleeper.sleep(POLL_MS);
+      if (!hadNews && device.now() - started < POLL_MS) await pause(POLL_MS);
       if (hadNews === null) return;
     }
   }
 
   async function pollProfile() {
     await profile.refresh({ signal });
-    if (!signal.aborted) await sleeper.sleep(TEAMLESS_POLL_MS);
+    failures = 0;
+    await pause(TEAMLESS_POLL_MS);
   }
 
   async function run() {
-    let failures = 0;
     while (!signal.aborted) {
       try {
         await (board ? follow() : pollProfile());
-        failures = 0;
       } catch (error) {
         // Removed, or the team is gone: the fresh profile moves the person on.
         if (error.code === 'not_a_member') await profile.refresh({ signal }).catch(() => {});
         failures += 1;
-        if (!signal.aborted) await sleeper.sleep(backoffMs(failures, error, device.random));
+        await pause(backoffMs(failures, error, device.random));
       }
     }
   }
 
   run();
-  return () => {
-    controller.abort();
-    sleeper.wake();
-  };
+  return () => controller.abort();
 }

@@ -1,53 +1,87 @@
-import { backoffMs, createSleeper } from './sleeper.js';
+import { backoffMs, sleep } from './sleeper.js';
 
-const FAILURES_BEFORE_STUCK = 3;
-const GATEWAY_STATUSES = [502, 503, 504];
+const FAULTS_BEFORE_STUCK = 3;
+// These speak of the way to the server or of its load, and say nothing about the action.
+const WAY_STATUSES = [401, 407, 408, 429, 502, 503, 504, 511];
 
-const isOwnFault = ({ status }) =>
-  status >= 400 && status !== 429 && !GATEWAY_STATUSES.includes(status);
+const isOwnFault = ({ status }) => status >= 400 && !WAY_STATUSES.includes(status);
 
 /** Sends the queue, one action at a time and in order, until `signal` aborts. */
-export function startSender({ queue, refusals, request, device, signal }) {
-  const sleeper = createSleeper(device.schedule);
+export function startSender({ queue, refusals, request, isFormerTeam, device, signal }) {
+  const first = () => queue.getState().unsent[0];
   let isRunning = false;
-  let failures = 0;
+  let [attempt, pause] = [];
+  /** Of the first action: its failures in a row, and how many of the latest were its own fault. */
+  let trouble = {};
+
+  function noteTrouble(next, isDelayed = false) {
+    trouble = next;
+    const stuck = next.faults >= FAULTS_BEFORE_STUCK ? next.name : null;
+    const state = queue.getState();
+    if (stuck !== state.stuck || isDelayed !== state.isDelayed)
+      queue.setState({ stuck, isDelayed });
+  }
+
+  function backOff({ name }, error) {
+    const { failures = 0, faults = 0 } = trouble;
+    noteTrouble(
+      { name, failures: failures + 1, faults: isOwnFault(error) ? faults + 1 : 0 },
+      !error.isUnreachable,
+    );
+    pause = new AbortController();
+    return sleep(device, backoffMs(trouble.failures, error, device.random), pause.signal);
+  }
 
   async function send(entry) {
+    attempt = new AbortController();
     try {
       const { cursor } = await request('POST', `/teams/${entry.teamId}/actions`, {
         body: entry.action,
+        expects: 'cursor',
+        signal: attempt.signal,
       });
-      // No cursor: the person has left the team, so there is no list left to show it in.
-      if (cursor) queue.acknowledge(entry, cursor);
-      else await queue.drop(entry);
+      // Someone who has left the team has no list left to show it in.
+      if (cursor === null || isFormerTeam(entry.teamId)) await queue.drop(entry);
+      else queue.acknowledge(entry, cursor);
     } catch (error) {
-      if (signal.aborted) return;
-      if (error.isPassing) {
-        failures += 1;
-        if (failures >= FAILURES_BEFORE_STUCK && isOwnFault(error))
-          queue.setState({ stuck: entry.name });
-        await sleeper.sleep(backoffMs(failures, error, device.random));
-        return;
-      }
+      if (attempt.signal.aborted) return;
+      if (error.isPassing) return backOff(entry, error);
+      // The notice first: if the app dies in between, the action is refused once more.
       await refusals.add(entry, error);
       await queue.drop(entry);
     }
-    failures = 0;
   }
 
   async function run() {
     if (isRunning) return;
     isRunning = true;
-    while (!signal.aborted && queue.getState().unsent.length > 0) {
-      const [entry] = queue.getState().unsent;
-      await queue.whenSaved();
-      if (entry.name === queue.getState().unsent[0]?.name) await send(entry);
+    while (!signal.aborted && first()) {
+      const entry = first();
+      if (entry.name !== trouble.name) noteTrouble({});
+      await queue.save();
+      // Another tab may have discarded it.
+      if (trouble.faults > 0 && (await queue.isRemovedElsewhere(entry))) await queue.drop(entry);
+      if (!signal.aborted && entry.name === first()?.name) await send(entry);
     }
+    noteTrouble({});
     isRunning = false;
   }
 
+  const wake = () => pause?.abort();
+
+  function startOver() {
+    trouble.failures = 0;
+    attempt?.abort();
+    wake();
+  }
+
   queue.subscribe(run);
-  signal.addEventListener('abort', sleeper.wake);
+  signal.addEventListener('abort', startOver);
   run();
-  return { retryNow: sleeper.wake };
+  return {
+    /** Ends the wait between two tries. */
+    wake,
+    /** Also gives up a request under way, which may hang on a network that is gone. */
+    startOver,
+  };
 }

@@ -33,6 +33,12 @@ function byImportance({ open, done, series }, userId) {
   ];
 }
 
+const isRecord = (record) => typeof record?.id === 'string';
+
+/** A stored piece's records, or null if it is damaged. */
+const recordsOf = (piece) =>
+  Array.isArray(piece?.records) && piece.records.every(isRecord) ? piece.records : null;
+
 export function createTeamCache(storage, { teamId, userId }) {
   const prefix = `${CACHE_PREFIX}${teamId}/`;
   let budget = FULL_BUDGET;
@@ -40,6 +46,9 @@ export function createTeamCache(storage, { teamId, userId }) {
   let pieces = null;
   let isPartial = false;
   let savedRoster = null;
+  let latest = null;
+  let isRemoved = false;
+  let turn = Promise.resolve();
 
   const recordsIn = (name) => {
     if (!pieces.has(name)) pieces.set(name, { records: new Map(), size: 0 });
@@ -50,35 +59,35 @@ export function createTeamCache(storage, { teamId, userId }) {
     const head = await storage.read(`${prefix}head`);
     const names = Object.keys(head?.pieces ?? {});
     const stored = await Promise.all(names.map((name) => storage.read(prefix + name)));
-    const recordsOf = (piece) => (Array.isArray(piece?.records) ? piece.records : []);
-    const [roster] = recordsOf(stored[names.indexOf('roster')]);
-    if (!roster) return null;
-    const isWhole =
-      head.cursor && names.every((name, index) => stored[index]?.stamp === head.pieces[name].stamp);
+    const roster = stored[names.indexOf('roster')]?.records?.[0];
+    if (!roster?.team) return null;
+    const lists = names.map((name, index) => (name === 'roster' ? [] : recordsOf(stored[index])));
+    const isIntact = (name, index) =>
+      lists[index] && stored[index].stamp === head.pieces[name]?.stamp;
+    const isWhole = head.cursor && names.every(isIntact);
+    const records = lists.flatMap((list) => list ?? []);
+    latest = confirmedFrom({ cursor: isWhole ? head.cursor : null, roster, records });
     if (isWhole) {
       const restored = (name, index) => ({
         ...head.pieces[name],
-        records: new Map(recordsOf(stored[index]).map((each) => [each.id, each])),
+        records: new Map(lists[index].map((each) => [each.id, each])),
       });
       pieces = new Map(names.map((name, index) => [name, restored(name, index)]));
-      savedRoster = roster;
+      putRoster(latest);
     }
-    const records = stored.flatMap(recordsOf).filter((record) => record !== roster);
-    return confirmedFrom({ cursor: isWhole ? head.cursor : null, roster, records });
+    return latest;
   }
 
   async function write(confirmed, names) {
+    const cursor = isPartial ? null : confirmed.cursor;
     const entries = [...names].map((name) => {
       const piece = pieces.get(name);
-      const json = JSON.stringify({
-        stamp: confirmed.cursor,
-        records: [...piece.records.values()],
-      });
-      Object.assign(piece, { stamp: confirmed.cursor, size: json.length });
+      const json = JSON.stringify({ stamp: cursor, records: [...piece.records.values()] });
+      Object.assign(piece, { stamp: cursor, size: json.length });
       return [prefix + name, json];
     });
     const head = {
-      cursor: isPartial ? null : confirmed.cursor,
+      cursor,
       pieces: Object.fromEntries(
         [...pieces].map(([name, { stamp, size }]) => [name, { stamp, size }]),
       ),
@@ -99,11 +108,9 @@ export function createTeamCache(storage, { teamId, userId }) {
       room -= JSON.stringify(record).length;
       return room >= 0 && recordsIn(pieceOf(record.id)).set(record.id, record);
     });
-    const unused = (await storage.namesUnder(prefix)).filter(
-      (name) => !pieces.has(name.slice(prefix.length)),
-    );
-    await storage.remove(unused);
     await write(confirmed, pieces.keys());
+    const used = new Set(['head', ...pieces.keys()].map((name) => prefix + name));
+    await storage.remove((await storage.namesUnder(prefix)).filter((name) => !used.has(name)));
   }
 
   function update(confirmed, touchedIds) {
@@ -120,28 +127,50 @@ export function createTeamCache(storage, { teamId, userId }) {
     return write(confirmed, names);
   }
 
-  /** Saves the records with `touchedIds`, or everything if that is null. Never fails. */
-  async function save(confirmed, touchedIds) {
-    if (budget < SMALLEST_BUDGET) return;
+  /** False once the pieces have made way for something else. */
+  const isStored = async () => (await storage.read(`${prefix}head`)) !== null;
+
+  async function saveChanges(confirmed, touchedIds) {
+    const size = [...(pieces?.values() ?? [])].reduce((sum, piece) => sum + piece.size, 0);
+    const isSmall = pieces && touchedIds && touchedIds.length < PIECE_COUNT * 4 && size <= budget;
+    await (isSmall && (await isStored()) ? update(confirmed, touchedIds) : rebuild(confirmed));
+  }
+
+  /** On a full device it first gives up the other teams' caches, and then keeps less and less. */
+  async function saveWhatFits(confirmed, touchedIds, hasCleared = false) {
     try {
-      const size = [...(pieces?.values() ?? [])].reduce((sum, piece) => sum + piece.size, 0);
-      const isSmallChange =
-        pieces && touchedIds && touchedIds.length < PIECE_COUNT * 4 && size <= budget;
-      await (isSmallChange ? update(confirmed, touchedIds) : rebuild(confirmed));
+      await saveChanges(confirmed, touchedIds);
     } catch {
-      // The device is full: give up the other teams' caches, and keep less of this one.
+      pieces = null;
       await storage.clear(CACHE_PREFIX).catch(() => {});
-      budget /= 2;
-      await save(confirmed, null);
+      if (hasCleared && budget === SMALLEST_BUDGET) return;
+      if (hasCleared) budget = Math.max(SMALLEST_BUDGET, budget / 2);
+      await saveWhatFits(confirmed, null, true);
     }
+  }
+
+  function inTurn(work) {
+    turn = turn.then(() => !isRemoved && work()).catch(() => {});
+    return turn;
   }
 
   return {
     load,
-    save,
-    /** Call when the stored pieces were removed, so that the next save writes them all. */
-    forget() {
-      pieces = null;
+
+    /** Saves the records with `touchedIds`, or everything if that is null. Never fails. */
+    save(confirmed, touchedIds) {
+      latest = confirmed;
+      return inTurn(() => saveWhatFits(confirmed, touchedIds));
     },
+
+    saveIfGone: () =>
+      inTurn(async () => latest && !(await isStored()) && saveWhatFits(latest, null)),
+
+    /** Removes the team from the device, and saves it no more. */
+    remove: () =>
+      inTurn(() => {
+        isRemoved = true;
+        return storage.clear(prefix);
+      }),
   };
 }

@@ -10,6 +10,9 @@ const USUAL_DELAY_MS = 20;
 async function callServer(url, { method, path, params, headers, data }) {
   const query = Object.entries({ ...params, wait: null }).filter(([, value]) => value != null);
   const address = `${url}/api${path}?${new URLSearchParams(query)}`;
+  // Like XMLHttpRequest, it describes a body only if there is one.
+  headers.setContentType(data ? 'application/json' : null, true);
+  headers.setContentLength(Buffer.byteLength(data ?? ''), true);
   const call = httpRequest(address, { method, agent, headers: headers.toJSON() }).end(data);
   const [response] = await once(call, 'response');
   const body = JSON.parse(await text(response));

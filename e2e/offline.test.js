@@ -1,0 +1,244 @@
+// What the person sees when the network, the server or the device lets them down.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createTeam, mailedCode } from '../server/test/support/api-client.js';
+import { startWorld } from './support/phones.js';
+
+const OFFLINE = 'Offline – changes will sync';
+const NEEDS_CONNECTION = 'This needs a connection. Try again when you are online.';
+const ACTIONS = '**/api/teams/*/actions';
+
+/** Ana's phone, showing a task of hers for each title. */
+async function startWithTasks(t, ...titles) {
+  const world = await startWorld(t);
+  const [mara, ana] = await createTeam(world.server, ['Mara', 'Ana']);
+  const tasks = [];
+  for (const title of titles) tasks.push(await mara.createTask({ title, assigneeIds: [ana.id] }));
+  const phone = await world.phoneOf(ana);
+  await phone.see(titles[0]);
+  return { ...world, mara, ana, tasks, phone };
+}
+
+const failWith = (status, code) => (route) =>
+  route.fulfill({ status, json: { error: { code, message: 'It failed.' } } });
+
+const isStored = (page, part) =>
+  page.waitForFunction((text) => Object.keys(localStorage).some((key) => key.includes(text)), part);
+
+const queueEmptied = (page) =>
+  page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/queue/')));
+
+const statusesOn = async (person) =>
+  (await person.load()).tasks.map(({ title, status }) => `${title}: ${status}`).sort();
+
+test('unsent changes are marked, counted and listed, and a slow one has a spinner', async (t) => {
+  const { mara, ana, phone } = await startWithTasks(t, 'Mop');
+  await mara.createTask({ title: 'Bins' });
+  await phone.openTab('All tasks');
+  await phone.see('Bins');
+  await phone.goOffline();
+  await phone.press('Claim: Bins');
+  await phone.openTab('Home');
+  await phone.press('Accept: Mop');
+  for (const words of [OFFLINE, '2 unsent', 'Claim waiting', 'Not sent yet'])
+    await phone.see(words);
+  await phone.text(OFFLINE).click();
+  await phone.see('Claim: “Bins”');
+  await phone.see('Accept: “Mop”');
+  await phone.goOnline();
+  await phone.see('Everything you did has reached your team.');
+  await phone.press('Close');
+  await phone.seeNo(OFFLINE);
+  await phone.seeNo('Claim waiting');
+
+  await mara.createTask({ title: 'Slow', assigneeIds: [ana.id] });
+  const held = new Promise((resolve) => phone.route(ACTIONS, resolve));
+  await phone.press('Accept: Slow');
+  await phone.see('Sending');
+  assert.equal(await phone.text(OFFLINE).count(), 0);
+  await (await held).continue();
+  await phone.seeNo('Sending');
+});
+
+test('a busy server says so, and a change that keeps failing can be discarded', async (t) => {
+  const { mara, tasks, phone } = await startWithTasks(t, 'Mop', 'Bins');
+  let fail = failWith(429, 'rate_limited');
+  await phone.route(ACTIONS, (route) =>
+    route.request().postDataJSON().taskId === tasks[0].id ? fail(route) : route.continue(),
+  );
+  await phone.press('Done: Mop');
+  await phone.see('Server busy – changes will sync');
+  fail = failWith(500, 'internal');
+  await phone.press('Done: Bins');
+  await phone.text('2 unsent').click();
+  // Each press saves the wait between two tries.
+  while ((await phone.button('Discard').count()) === 0)
+    await Promise.all([phone.waitForResponse(ACTIONS), phone.press('Try now')]);
+  await phone.press('Discard');
+  await phone.see('Everything you did has reached your team.');
+  await phone.press('Close');
+  await phone.see('Mop');
+  assert.deepEqual(await statusesOn(mara), ['Bins: done', 'Mop: open']);
+});
+
+test('a refusal says which change and why, with what the person wrote', async (t) => {
+  const { mara, ana, tasks, phone } = await startWithTasks(t, 'Mop');
+  await phone.goOffline();
+  await phone.openCard('Mop');
+  await phone.press('Decline');
+  await phone.enter('Reason', 'Off on Monday');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Decline' }).click();
+  await phone.see('1 unsent');
+  await mara.act('task.edit', {
+    taskId: tasks[0].id,
+    fields: { assigneeIds: [mara.id] },
+    was: { assigneeIds: [ana.id] },
+  });
+  await phone.goOnline();
+  await phone.see('This task is not assigned to you.');
+  await phone.see('Not saved · Decline: “Mop”');
+  await phone.see('You wrote: Off on Monday');
+  await phone.press('OK');
+  await phone.seeNo('This task is not assigned to you.');
+});
+
+test('a refused edit reopens as a draft on top of the other person’s version', async (t) => {
+  const { server, phoneOf } = await startWorld(t);
+  const [mara] = await createTeam(server, ['Mara']);
+  const task = await mara.createTask({ title: 'Mop' });
+  const phone = await phoneOf(mara);
+  await phone.openCard('Mop');
+  await phone.goOffline();
+  await phone.press('Edit');
+  await phone.enter('Title', 'Mop the cellar');
+  await phone.press('Save');
+  await phone.see('1 unsent');
+  await mara.act('task.edit', {
+    taskId: task.id,
+    baseUpdatedAt: task.updatedAt,
+    fields: { title: 'Mop the hall', priority: 'urgent' },
+  });
+  await phone.goOnline();
+  await phone.see('Someone else changed this first, so their version stays.');
+  await phone.see('Mop the hall');
+  await phone.press('Reopen draft');
+  assert.equal(await phone.field('Title').inputValue(), 'Mop the cellar');
+  await Promise.all([phone.waitForResponse(ACTIONS), phone.press('Save')]);
+  const [{ title, priority }] = (await mara.load()).tasks;
+  assert.deepEqual([title, priority], ['Mop the cellar', 'urgent']);
+});
+
+test('a 401 returns to sign-in and keeps the queue; signing out warns, and wipes it', async (t) => {
+  const { server, mara, ana, phone } = await startWithTasks(t, 'Mop', 'Bins');
+  await phone.goOffline();
+  await phone.press('Done: Mop');
+  await ana.post('/auth/sign-out');
+  await phone.goOnline();
+  await phone.see('You were signed out. Sign in again, and any unsent changes will go through.');
+  await phone.enter('Email', ana.email);
+  await phone.press('Send code');
+  await phone.field('Code').waitFor();
+  await phone.enter('Code', mailedCode(server, ana.email));
+  await phone.press('Sign in');
+  await queueEmptied(phone);
+
+  await phone.goOffline();
+  await phone.press('Done: Bins');
+  await phone.openTab('Settings');
+  await phone.press('Sign out');
+  await phone.see('1 change has not been sent yet, and would be lost.');
+  await phone.press('Sign out anyway');
+  await phone.field('Email').waitFor();
+  await phone.goOnline();
+  await phone.waitForFunction(() => localStorage.length === 0);
+  assert.deepEqual(await statusesOn(mara), ['Bins: open', 'Mop: done']);
+});
+
+test('invites, account deletion and Join say that they need a connection', async (t) => {
+  const { server, phoneOf } = await startWorld(t);
+  const [mara] = await createTeam(server, ['Mara']);
+  const owner = await phoneOf(mara);
+  await owner.openTab('Team');
+  await owner.button('Create a team code').waitFor();
+  await owner.goOffline();
+  await owner.enter('Email addresses', 'ana@example.com');
+  await owner.press('Send invites');
+  await owner.see(NEEDS_CONNECTION);
+  assert.equal(await owner.field('Email addresses').inputValue(), 'ana@example.com');
+  await owner.openTab('Settings');
+  await owner.seeNo(NEEDS_CONNECTION);
+  await owner.press('Delete account');
+  await owner.enter('Type DELETE to confirm', 'DELETE');
+  await owner.press('Delete my account');
+  await owner.see(NEEDS_CONNECTION);
+
+  const { invite } = await mara.post(`${mara.path}/code`);
+  const guest = await phoneOf(null, { path: `/?code=${invite.code}` });
+  await guest.see('Join Café');
+  await guest.goOffline();
+  await guest.enter('Your name', 'Ana');
+  await guest.press('Join');
+  await guest.see(NEEDS_CONNECTION);
+});
+
+test('two tabs that cannot reach the server keep each other’s changes', async (t) => {
+  const { server, mara, phone } = await startWithTasks(t, 'Mop', 'Bins');
+  const otherTab = await phone.context().newPage();
+  await otherTab.goto(server.url);
+  await otherTab.getByText('Mop', { exact: true }).waitFor();
+  await isStored(phone, '/head');
+  await phone.context().route('**/api/**', (route) => route.abort());
+  await otherTab.getByRole('button', { name: 'Done: Mop', exact: true }).click();
+  await phone.press('Done: Bins');
+  await phone.see(OFFLINE);
+  await otherTab.close();
+  await phone.reload();
+  await phone.see('2 unsent');
+  await phone.context().unrouteAll();
+  await queueEmptied(phone);
+  assert.deepEqual(await statusesOn(mara), ['Bins: done', 'Mop: done']);
+});
+
+test('a full browser gives up its cache for a tap, and says so when even that is not enough', async (t) => {
+  const { mara, phone } = await startWithTasks(t, 'Mop', 'Bins');
+  const fillStorage = (name) => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(name, (localStorage.getItem(name) ?? '') + 'x'.repeat(size));
+      } catch {}
+    }
+  };
+  await isStored(phone, '/head');
+  await phone.goOffline();
+  await phone.evaluate(fillStorage, 'first');
+  await phone.press('Done: Mop');
+  await isStored(phone, '/queue/');
+  await phone.see(OFFLINE);
+
+  await phone.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes('/cache/'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await phone.evaluate(fillStorage, 'second');
+  await phone.press('Done: Bins');
+  await phone.see('This device is full – keep the app open');
+  await phone.goOnline();
+  await phone.seeNo('This device is full – keep the app open');
+  assert.deepEqual(await statusesOn(mara), ['Bins: done', 'Mop: done']);
+});
+
+test('a hidden tab lets go of its feed, and catches up when it is shown', async (t) => {
+  const { mara, ana, phone } = await startWithTasks(t, 'Mop');
+  const setVisibility = (value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  };
+  const held = phone.waitForRequest(/wait=25/);
+  await mara.post(`${mara.path}/categories`, { name: 'Cleaning' });
+  await held;
+  await Promise.all([phone.waitForEvent('requestfailed'), phone.evaluate(setVisibility, 'hidden')]);
+  await mara.createTask({ title: 'Bins', assigneeIds: [ana.id] });
+  await phone.evaluate(setVisibility, 'visible');
+  await phone.see('Bins');
+});
