@@ -22,6 +22,14 @@ async function startWithTasks(t, ...titles) {
 const failWith = (status, code) => (route) =>
   route.fulfill({ status, json: { error: { code, message: 'It failed.' } } });
 
+/** `held` gives the route of the next request to `url`, which stays unanswered. */
+async function holdNext(page, url) {
+  let hold;
+  const held = new Promise((resolve) => (hold = resolve));
+  await page.route(url, hold, { times: 1 });
+  return { held };
+}
+
 const isStored = (page, part) =>
   page.waitForFunction((text) => Object.keys(localStorage).some((key) => key.includes(text)), part);
 
@@ -47,12 +55,12 @@ test('unsent changes are marked, counted and listed, and a slow one has a spinne
   await phone.see('Accept: “Mop”');
   await phone.goOnline();
   await phone.see('Everything you did has reached your team.');
-  await phone.press('Close');
+  await phone.closeSheet();
   await phone.seeNo(OFFLINE);
   await phone.seeNo('Claim waiting');
 
   await mara.createTask({ title: 'Slow', assigneeIds: [ana.id] });
-  const held = new Promise((resolve) => phone.route(ACTIONS, resolve));
+  const { held } = await holdNext(phone, ACTIONS);
   await phone.press('Accept: Slow');
   await phone.see('Sending');
   assert.equal(await phone.text(OFFLINE).count(), 0);
@@ -76,7 +84,7 @@ test('a busy server says so, and a change that keeps failing can be discarded', 
     await Promise.all([phone.waitForResponse(ACTIONS), phone.press('Try now')]);
   await phone.press('Discard');
   await phone.see('Everything you did has reached your team.');
-  await phone.press('Close');
+  await phone.closeSheet();
   await phone.see('Mop');
   assert.deepEqual(await statusesOn(mara), ['Bins: done', 'Mop: open']);
 });
@@ -234,7 +242,7 @@ test('a hidden tab lets go of its feed, and catches up when it is shown', async 
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   };
-  const held = phone.waitForRequest(/wait=25/);
+  const { held } = await holdNext(phone, /wait=25/);
   await mara.post(`${mara.path}/categories`, { name: 'Cleaning' });
   await held;
   await Promise.all([phone.waitForEvent('requestfailed'), phone.evaluate(setVisibility, 'hidden')]);

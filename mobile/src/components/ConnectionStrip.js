@@ -9,9 +9,11 @@ import { colors, size, space } from '../ui/theme';
 import Words from '../ui/Words';
 import UnsentModal from './UnsentModal';
 
+const STUCK = 'A change cannot be sent';
+
 function troubleWith({ unsent, stuck, isUnsaved, isDelayed }, isOffline) {
   if (isUnsaved) return 'This device is full – keep the app open';
-  if (unsent.length > 0 && unsent[0].name === stuck) return 'A change cannot be sent';
+  if (unsent.length > 0 && unsent[0].name === stuck) return STUCK;
   if (isOffline) return 'Offline – changes will sync';
   return isDelayed ? 'Server busy – changes will sync' : null;
 }
@@ -34,6 +36,7 @@ export default function ConnectionStrip() {
             {count} unsent
           </Words>
         )}
+        {trouble === STUCK && <Icon icon={Icons.ChevronRight} size={18} color={colors.onStrong} />}
       </Tappable>
     </View>
   );

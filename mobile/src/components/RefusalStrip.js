@@ -24,6 +24,8 @@ export default function RefusalStrip() {
     (draft &&
       !isOwner &&
       [draft.values.notes, ...draft.values.steps.map((step) => step.text)].join('\n').trim());
+  const canReopen = draft && isOwner;
+  const answer = canReopen ? 'Discard' : 'OK';
   const handleDraft = () => {
     goTo({ teamId, name: 'TaskEditor', params: { draft, key: notice.name } });
     refusals.dismiss(notice);
@@ -38,9 +40,9 @@ export default function RefusalStrip() {
         </Words>
       ) : null}
       <ButtonRow>
-        {draft && isOwner && <Button label="Reopen draft" onPress={handleDraft} />}
+        {canReopen && <Button label="Reopen draft" onPress={handleDraft} />}
         <Button
-          label={notices.length > 1 ? `OK (${notices.length - 1} more)` : 'OK'}
+          label={notices.length > 1 ? `${answer} (${notices.length - 1} more)` : answer}
           kind="dangerLink"
           onPress={() => refusals.dismiss(notice)}
         />
@@ -50,5 +52,5 @@ export default function RefusalStrip() {
 }
 
 const styles = StyleSheet.create({
-  strip: { borderRadius: 0, gap: space.xs, paddingBottom: space.xs },
+  strip: { borderRadius: 0, gap: space.xs, paddingBottom: space.s },
 });

@@ -54,28 +54,46 @@ function tapOnce(phone, { time, ledger, dice }) {
 
 const sortedBy = (key, records) => records.toSorted((a, b) => (a[key] < b[key] ? -1 : 1));
 
-function assertShows(phone, teamId, truth, when) {
+const loadAs = ({ person }, host, teamId) =>
+  apiClient(host.server().url, person.token).get(`/teams/${teamId}/changes`);
+
+const listsOf = ({ tasks, recurrences, categories, members }) => ({
+  open: tasks.filter(({ status }) => status === 'open').sort(byDueTime),
+  done: tasks.filter(({ status }) => status === 'done').sort(byLatestDone),
+  series: sortedBy('id', recurrences),
+  categories,
+  members: sortedBy('userId', members),
+});
+
+function shownOn(phone, teamId) {
   const { open, done, allSeries, roster } = phone.board(teamId);
-  const withStatus = (status) => truth.tasks.filter((task) => task.status === status);
+  const [series, members] = [sortedBy('id', allSeries), sortedBy('userId', roster.members)];
+  return { open, done, series, categories: roster.categories, members };
+}
+
+const assertShows = (phone, teamId, lists, when) =>
   assert.deepEqual(
-    [open, done, sortedBy('id', allSeries), roster.categories, sortedBy('userId', roster.members)],
-    [
-      withStatus('open').sort(byDueTime),
-      withStatus('done').sort(byLatestDone),
-      sortedBy('id', truth.recurrences),
-      truth.categories,
-      sortedBy('userId', truth.members),
-    ],
+    shownOn(phone, teamId),
+    lists,
     `${phone.person.name}’s phone differs from the server ${when}`,
   );
+
+/** Checked along the way too, since a later reload would hide a list that had gone wrong. */
+async function assertRightIfCurrent(phone, host) {
+  const teamId = phone.account?.profile.getState().teamId;
+  if (!teamId || phone.queue().entries.length > 0) return;
+  const truth = await loadAs(phone, host, teamId);
+  if (truth.cursor !== phone.account.boardOf(teamId).cursor()) return;
+  // A done task ages out by the clock alone, which the phone learns only with the next reply.
+  assertShows(phone, teamId, { ...listsOf(truth), done: phone.board().done }, 'along the way');
 }
 
 async function assertAllAgree(phones, { time, host, teams }) {
-  for (const { id, path } of teams) {
+  for (const { id } of teams) {
     phones.forEach((phone) => phone.account.profile.switchTeam(id));
     await time.pass(2000);
     for (const phone of phones) {
-      const truth = await apiClient(host.server().url, phone.person.token).get(`${path}/changes`);
+      const truth = listsOf(await loadAs(phone, host, id));
       assertShows(phone, id, truth, 'at the end');
       await time.finish(phone.start());
       await time.pass(2000);
@@ -100,6 +118,7 @@ async function play(world, actionCount) {
   while (ledger.size() < actionCount) {
     const phone = dice.oneOf(phones);
     if (dice.chance(0.3)) await attendTo(phone, world);
+    if (dice.chance(0.2)) await assertRightIfCurrent(phone, host);
     tapOnce(phone, world);
     await causeTrouble(dice.oneOf(phones), { ...world, teams, owner: phones[0].person });
     await time.pass(dice.chance(0.8) ? dice.between(0, 100) : dice.between(0, 10_000));
