@@ -95,6 +95,8 @@ export function createQueueStore({ storage, device }) {
       publish([...entries(), ...added]);
     },
 
+    remove,
+
     whenSaved: () => storageTurn,
 
     /** Waits for storage, after offering it once more what it had no room for. */

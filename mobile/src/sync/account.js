@@ -1,13 +1,12 @@
 // Everything that belongs to one signed-in person. Signing out drops it whole, so no reply, timer or
 // store of theirs can reach whoever comes next.
 import { parseAction } from '@shared-team-task/core';
-import { createStore } from 'zustand/vanilla';
-import { offlineError } from '../services/api.js';
 import { createBoardStore } from '../stores/boardStore.js';
 import { createProfileStore, PROFILE_NAME, teamIn } from '../stores/profileStore.js';
 import { createQueueStore, isUnsent } from '../stores/queueStore.js';
 import { createRefusalStore } from '../stores/refusalStore.js';
 import { accountStorage } from './accountStorage.js';
+import { createConnection } from './connection.js';
 import { startFeed } from './feed.js';
 import { startSender } from './sender.js';
 import { CACHE_PREFIX } from './teamCache.js';
@@ -15,36 +14,18 @@ import { CACHE_PREFIX } from './teamCache.js';
 export async function openAccount({ userId, token }, { api, device, onUnauthenticated }) {
   const storage = accountStorage(device.storage, userId);
   const closing = new AbortController();
-  const network = createStore(() => ({ isConnected: true, isReachable: true }));
+  const closed = closing.signal;
   const boards = new Map();
-
-  async function request(
-    method,
-    path,
-    { isProbe = true, signal = closing.signal, ...options } = {},
-  ) {
-    try {
-      if (closing.signal.aborted) throw offlineError();
-      const reply = await api(method, path, { token, signal, ...options });
-      if (signal.aborted) throw offlineError();
-      setReachable(true);
-      return reply;
-    } catch (error) {
-      if (signal.aborted || closing.signal.aborted) throw error;
-      if (error.code === 'unauthenticated') {
-        // At once, or the sender would take the 401 for its action's refusal.
-        closing.abort();
-        onUnauthenticated();
-      } else if (isProbe) setReachable(!error.isUnreachable);
-      throw error;
-    }
-  }
-
-  function setReachable(isReachable) {
-    if (isReachable === network.getState().isReachable) return;
-    network.setState({ isReachable });
-    if (isReachable) sender.wake();
-  }
+  const { network, request } = createConnection({
+    api,
+    token,
+    closed,
+    onUnauthenticated() {
+      // At once, or the sender would take the 401 for its action's refusal.
+      closing.abort();
+      onUnauthenticated();
+    },
+  });
 
   function refillCache() {
     boards.get(profile.getState().teamId)?.cache.saveIfGone();
@@ -68,14 +49,8 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
 
   const isFormerTeam = (teamId) =>
     profile.getState().me !== null && !teamIn(profile.getState(), teamId);
-  const sender = startSender({
-    queue,
-    refusals,
-    request,
-    isFormerTeam,
-    device,
-    signal: closing.signal,
-  });
+  const sender = startSender({ queue, refusals, request, isFormerTeam, device, signal: closed });
+  network.subscribe((state, before) => state.isReachable && !before.isReachable && sender.wake());
 
   function boardOf(teamId) {
     if (!boards.has(teamId))
@@ -85,12 +60,12 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
 
   let isInForeground = true;
   let stopFeed = () => {};
-  closing.signal.addEventListener('abort', () => stopFeed());
+  closed.addEventListener('abort', () => stopFeed());
 
   function restartFeed() {
     stopFeed();
     refillCache();
-    if (!isInForeground || closing.signal.aborted) return;
+    if (!isInForeground || closed.aborted) return;
     const { teamId } = profile.getState();
     stopFeed = startFeed({ board: teamId && boardOf(teamId), profile, request, device });
   }
@@ -101,7 +76,7 @@ export async function openAccount({ userId, token }, { api, device, onUnauthenti
       boards.delete(id);
     }
     const { entries } = queue.getState();
-    entries.filter((entry) => !isUnsent(entry) && isFormerTeam(entry.teamId)).forEach(queue.drop);
+    queue.remove(entries.filter((entry) => !isUnsent(entry) && isFormerTeam(entry.teamId)));
   }
 
   profile.subscribe((state, before) => {

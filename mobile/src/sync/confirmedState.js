@@ -25,8 +25,9 @@ function merged(records, changed, removedIds, idOf) {
 }
 
 const byId = (record) => record.id;
+const names = new Intl.Collator(undefined, { numeric: true });
 const byName = (one, other) =>
-  one.displayName.localeCompare(other.displayName) || (one.userId < other.userId ? -1 : 1);
+  names.compare(one.displayName, other.displayName) || (one.userId < other.userId ? -1 : 1);
 
 function mergedRoster(roster, changes) {
   const { team = roster.team, utcOffsetMinutes, removed } = changes;

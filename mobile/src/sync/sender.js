@@ -41,7 +41,7 @@ export function startSender({ queue, refusals, request, isFormerTeam, device, si
         signal: attempt.signal,
       });
       // Someone who has left the team has no list left to show it in.
-      if (cursor === null || isFormerTeam(entry.teamId)) await queue.drop(entry);
+      if (cursor === null || isFormerTeam(entry.teamId)) await queue.remove([entry]);
       else queue.acknowledge(entry, cursor);
     } catch (error) {
       if (attempt.signal.aborted) return;

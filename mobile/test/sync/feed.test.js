@@ -120,3 +120,12 @@ test('nothing of a team stays on the device of someone removed just after a chan
   await pass(10_000);
   assert.deepEqual([...phone.disk.items.keys()], phone.disk.keysWith('/profile'));
 });
+
+test('members are listed by name, with numbers in their order', async (t) => {
+  const { mara, phoneOf } = await worldFor(t, { names: ['Mara', 'Barista 10', 'Barista 2'] });
+  const { members } = (await phoneOf(mara)).board().roster;
+  assert.deepEqual(
+    members.map((member) => member.displayName),
+    ['Barista 2', 'Barista 10', 'Mara'],
+  );
+});
