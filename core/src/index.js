@@ -23,9 +23,10 @@ export {
   fieldsOfSeries,
   pauseAtTaskLimit,
   pruneSeries,
+  refuseDeletedSeries,
   seriesFaults,
 } from './series/series-actions.js';
-export { offeredActions } from './tasks/permissions.js';
+export { offeredActions, refuseUnlessListed, refuseUnlessOwner } from './tasks/permissions.js';
 export {
   assigneeIdsOf,
   assignmentOf,

@@ -223,6 +223,21 @@ test('Replace unfinished records earlier tasks as missed, and a late Done still 
   }
 });
 
+const OVERTAKINGS = {
+  'an earlier time': (board) => board.editSeries({ timeOfDay: '05:00' }),
+  'a zone further east': (board) => board.changeCalendar({ zone: fixedOffsetZone(180) }),
+};
+for (const [name, overtake] of Object.entries(OVERTAKINGS)) {
+  test(`Replace unfinished also acts when ${name} puts today’s time in the past`, () => {
+    for (const jobHasRun of [true, false]) {
+      const board = boardWith({ replaceUnfinished: true });
+      if (jobHasRun) board.at(at(MON, '08:00')).runJob();
+      overtake(board.at(at(TUE, '06:00')));
+      assert.deepEqual(statuses(board), [`${MON} missed`, `${TUE} open`]);
+    }
+  });
+}
+
 test('a label or the only assignee that leaves is cleared from the template', () => {
   const board = boardWith({ template: { categoryId: 'stock', locationId: 'bar' } });
   assert.deepEqual(board.remove('stock'), []);

@@ -35,7 +35,7 @@ test('each event reaches the people it concerns, and no others', async (t) => {
     [ana, 'step.set', { stepId: 'fill', done: true }, 'Mara stepDone, Ben stepDone'],
     [ben, 'step.set', { stepId: 'fill', done: false }, ''],
     [omar, 'task.edit', edit({ notes: 'Hot' }, { notes: '' }), 'Ana edited, Ben edited'],
-    [ana, 'task.done', {}, 'Mara done, Omar done, Ana done, Ben done'],
+    [ana, 'task.done', {}, 'Mara done, Omar done, Ben done'],
     [mara, 'task.reopen', {}, 'Ana edited, Ben edited'],
     [ana, 'task.decline', { reason }, 'Mara declined, Omar declined'],
     [
@@ -84,6 +84,14 @@ test('an event has today’s names, the decline’s reason, and the title of a d
   assert.equal((await inboxOf(ana))[0].text, 'Mara assigned “Mop” to you and Ben');
 });
 
+test('whoever finishes a task has it in their inbox, read already', async (t) => {
+  const { mara } = await cafeFor(t, { names: ['Mara'] });
+  const { id: taskId } = await mara.createTask({ title: 'Mop', assigneeIds: [mara.id] });
+  await mara.act('task.done', { taskId });
+  const [{ type, readAt, createdAt }] = await inboxOf(mara);
+  assert.deepEqual([type, readAt, await unreadOf(mara)], ['done', createdAt, 0]);
+});
+
 test('ticks make one unread row per task', async (t) => {
   const { mara, ana } = await cafeFor(t);
   const task = await mara.createTask({
@@ -125,7 +133,7 @@ test('the inbox spans teams, pages newest first, and is marked read by its owner
   await mara.post('/inbox/read', { ids: [first[1].id] });
   await ana.post('/inbox/read', { ids: [] });
   await ana.post('/inbox/read', { ids: [first[0].id] });
-  assert.equal(await unreadOf(ana), 52);
+  assert.equal(await unreadOf(ana), 51);
   await ana.post('/inbox/read');
   assert.equal(await unreadOf(ana), 0);
 });

@@ -87,7 +87,10 @@ test('when the mail server is down the person is told, and earlier mails still w
     await answerTo(invite(mara, 'dev@example.com', 'cleo@example.com')),
     '503 mail_failed',
   );
-  // More often than the hourly limit, which counts only mails that left.
+  // More than the daily and the hourly limit, which count only mails that left.
+  const crowd = Array.from({ length: 20 }, (_, index) => `guest${index}@example.com`);
+  for (let tries = 0; tries < 6; tries += 1)
+    assert.equal(await answerTo(invite(mara, ...crowd)), '503 mail_failed');
   for (let tries = 0; tries < 11; tries += 1)
     assert.equal(
       await answerTo(stranger.request('POST', '/auth/code', { email: mara.email })),

@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { openSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { startThrowawayPostgres } from '../../scripts/throwaway-postgres.js';
 import { apiClient, createTeam } from './support/api-client.js';
 import { holdFeeds } from './support/held-feeds.js';
 import { CLI, processFor, through } from './support/server-process.js';
 import { canMountSmallDisk, fillDisk, withSmallDisk } from './support/small-disk.js';
-import { postgresUrl } from './support/stand-ins.js';
+import { postgresUrl, standInFor } from './support/stand-ins.js';
 import { temporaryFolder } from './support/storage.js';
 
 const titlesOf = ({ tasks }) => tasks.map(({ title }) => title).sort();
@@ -58,30 +59,53 @@ async function postgresOnSmallDisk(t) {
   };
 }
 
+/** Gives the database no room of its own to grow, which needs nothing from the system. */
+async function databaseAtItsLimit(t) {
+  const server = await standInFor(t, { logLevel: 'silent' });
+  const run = (statement) => sql.raw(statement).execute(server.services.database.kysely);
+  async function fill() {
+    if (!postgresUrl) {
+      await run('pragma max_page_count = 1');
+      return () => run('pragma max_page_count = 1000000');
+    }
+    // PostgreSQL has no quota, so this raises its error for a full disk.
+    await run(`create function no_room() returns trigger language plpgsql
+      as 'begin raise disk_full; end'`);
+    await run('create trigger no_room before insert on history execute function no_room()');
+    return () => run('drop trigger no_room on history');
+  }
+  return { server, fill };
+}
+
+async function assertOutlastsLackOfRoom({ server, fill }) {
+  const [mara] = await createTeam(server, ['Mara']);
+  const makeRoom = await fill();
+
+  // Pages that the database holds already take the first few.
+  const actions = Array.from({ length: 100 }, (_, index) => newTask(`Task ${index}`));
+  const replies = await Promise.all(actions.map((action) => send(mara, action)));
+
+  const refusals = replies.filter(({ status }) => status !== 200);
+  assert.deepEqual(
+    [...new Set(refusals.map(({ status, code }) => `${status} ${code}`))],
+    ['503 unavailable'],
+  );
+  const acknowledged = replies.flatMap(({ body }) => body.task ?? []);
+  assert.deepEqual(titlesOf(await mara.load()), titlesOf({ tasks: acknowledged }));
+
+  await makeRoom();
+  for (const action of actions) assert.equal((await send(mara, action)).status, 200);
+  assert.equal((await mara.load()).tasks.length, actions.length);
+}
+
+test('in a full database writes get 503 and reads go on, and with room again it recovers', async (t) =>
+  assertOutlastsLackOfRoom(await databaseAtItsLimit(t)));
+
 test(
-  'on a full disk writes get 503 and reads go on, and with room again the same process recovers',
+  'the same holds on a file system that is really full',
   { skip: !canMountSmallDisk() && 'needs Linux with user namespaces' },
-  async (t) => {
-    const { server, fill } = await (postgresUrl ? postgresOnSmallDisk : sqliteOnSmallDisk)(t);
-    const [mara] = await createTeam(server, ['Mara']);
-    const makeRoom = fill();
-
-    // Pages that the database holds already take the first few.
-    const actions = Array.from({ length: 100 }, (_, index) => newTask(`Task ${index}`));
-    const replies = await Promise.all(actions.map((action) => send(mara, action)));
-
-    const refusals = replies.filter(({ status }) => status !== 200);
-    assert.deepEqual(
-      [...new Set(refusals.map(({ status, code }) => `${status} ${code}`))],
-      ['503 unavailable'],
-    );
-    const acknowledged = replies.flatMap(({ body }) => body.task ?? []);
-    assert.deepEqual(titlesOf(await mara.load()), titlesOf({ tasks: acknowledged }));
-
-    makeRoom();
-    for (const action of actions) assert.equal((await send(mara, action)).status, 200);
-    assert.equal((await mara.load()).tasks.length, actions.length);
-  },
+  async (t) =>
+    assertOutlastsLackOfRoom(await (postgresUrl ? postgresOnSmallDisk : sqliteOnSmallDisk)(t)),
 );
 
 test(

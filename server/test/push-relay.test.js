@@ -47,6 +47,7 @@ const push = (changes) => ({
   title: 'Café',
   body: 'Mop',
   silent: false,
+  tag: 'mop',
   data,
   ...changes,
 });
@@ -60,12 +61,18 @@ test('each platform gets its own form, loud or quiet', async (t) => {
   );
 
   const common = { tokens: ['phone'], title: 'Café', message: 'Mop' };
-  const ios = { ...common, platform: 1, topic: 'com.example.tasks', data: { body: data } };
+  const ios = {
+    ...common,
+    platform: 1,
+    topic: 'com.example.tasks',
+    collapse_id: 'mop',
+    data: { body: data },
+  };
   const android = (priority, channel) => ({
     ...common,
     platform: 2,
     data,
-    android: { priority, notification: { channel_id: channel } },
+    android: { priority, notification: { channel_id: channel, tag: 'mop' } },
   });
   assert.deepEqual(
     relay.take().map(({ notif_id: _id, ...rest }) => rest),

@@ -4,7 +4,7 @@ import { eventAbout } from '../events.js';
 import { changedKeys, laterStamp, pick } from '../fields.js';
 import { editTask } from '../tasks/task-actions.js';
 import { holderIdsOf } from '../tasks/task.js';
-import { runDueOccurrences } from './run-due.js';
+import { replaceEarlier, runDueOccurrences } from './run-due.js';
 import {
   dueAtOn,
   firstRunFrom,
@@ -84,6 +84,8 @@ function follow(task, oldPlan, newPlan, context) {
   return { task: followed, events: events.map((event) => ({ ...event, recipientIds: [] })) };
 }
 
+const latestOf = (tasks) => [...new Map(tasks.map((task) => [task.id, task])).values()];
+
 /**
  * Applies `alter` to a series without losing or doubling a date. `teamBefore` is the team as it was,
  * when its time zone or closed days are what changed.
@@ -128,12 +130,16 @@ export function reschedule(records, context, alter, teamBefore = context.team) {
     ...series.earlyDates.filter((date) => !freedDates.includes(date)),
     ...created.map((task) => task.occurrenceDate),
   ];
+  const changed = [...due.tasks, ...created, ...followed.map(({ task }) => task)];
+  // The job will never see an overtaken date come due.
+  const present = overtaken.length > 0 ? latestOf([...records.seriesTasks, ...changed]) : [];
+  const replaced = replaceEarlier(series, series.lastDate, present, context);
   return {
-    tasks: [...due.tasks, ...created, ...followed.map(({ task }) => task)],
+    tasks: latestOf([...changed, ...replaced.tasks]),
     recurrence: withUpcoming(
       { ...withEarlyDates(series, earlyDates), updatedAt: laterStamp(series.updatedAt, now) },
       team,
     ),
-    events: [...due.events, ...followed.flatMap(({ events }) => events)],
+    events: [...due.events, ...followed.flatMap(({ events }) => events), ...replaced.events],
   };
 }

@@ -8,12 +8,18 @@ import {
   withUpcoming,
 } from './schedule.js';
 
-function missedBefore(date, seriesTasks, now) {
+/** With `replaceUnfinished`, the outcome for a series' earlier tasks once `date` has had its time. */
+export function replaceEarlier(series, date, seriesTasks, { team, now }) {
   // A task that an owner moved to a later time has not been missed.
-  const isMissed = (task) => task.occurrenceDate < date && (task.dueAt ?? now) <= now;
-  return seriesTasks
+  const isMissed = (task) =>
+    task.status === 'open' && task.occurrenceDate < date && (task.dueAt ?? now) <= now;
+  const tasks = (series.replaceUnfinished ? seriesTasks : [])
     .filter(isMissed)
     .map((task) => ({ ...task, status: 'missed', updatedAt: laterStamp(task.updatedAt, now) }));
+  return {
+    tasks,
+    events: tasks.map((task) => eventAbout(task, 'missed', { actorId: null, team })),
+  };
 }
 
 /**
@@ -38,10 +44,10 @@ export function runDueOccurrences({ recurrence, seriesTasks = [] }, { team, now 
       ...occurrenceTask(series, occurrence, now),
       status: occurrence.date === lastDate ? 'open' : 'missed',
     }));
-  const replaced = series.replaceUnfinished ? missedBefore(lastDate, seriesTasks, now) : [];
+  const replaced = replaceEarlier(series, lastDate, seriesTasks, { team, now });
   const stillAhead = earlyDates.filter((date) => date > lastDate);
   return {
-    tasks: [...replaced, ...created],
+    tasks: [...replaced.tasks, ...created],
     recurrence: withUpcoming(
       {
         ...withEarlyDates(series, stillAhead),
@@ -49,6 +55,6 @@ export function runDueOccurrences({ recurrence, seriesTasks = [] }, { team, now 
       },
       team,
     ),
-    events: replaced.map((task) => eventAbout(task, 'missed', { actorId: null, team })),
+    events: replaced.events,
   };
 }

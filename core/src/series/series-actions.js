@@ -138,11 +138,14 @@ function createSeries(existing, { recurrenceId, fields }, context) {
   };
 }
 
+export function refuseDeletedSeries(series) {
+  if (!series || series.deleted) throw new Refusal('not_found', 'This series was deleted.');
+}
+
 export function actOnSeries(records, action, context) {
   refuseUnlessOwner(context);
   if (action.type === 'recurrence.create') return createSeries(records.recurrence, action, context);
-  if (!records.recurrence || records.recurrence.deleted)
-    throw new Refusal('not_found', 'This series was deleted.');
+  refuseDeletedSeries(records.recurrence);
   return HANDLERS[action.type](records, action, context);
 }
 

@@ -1,7 +1,7 @@
 // Who may do what to a task. The rules enforce this, and the app draws its buttons from it.
 import { Refusal } from '../refusal.js';
 import { isOwner } from '../team.js';
-import { assignmentOf, isHeldBy, isUnclaimed, stateAt } from './task.js';
+import { assignmentOf, isHeldBy, isListed, isUnclaimed, stateAt } from './task.js';
 
 const REFUSALS = {
   gone: ['not_found', 'This task was deleted.'],
@@ -40,6 +40,11 @@ function obstacleTo(type, task, context) {
 export function refuseUnlessAllowed(type, task, context) {
   const obstacle = obstacleTo(type, task, context);
   if (obstacle) throw new Refusal(...REFUSALS[obstacle]);
+}
+
+export function refuseUnlessListed(task) {
+  if (task && isListed(task)) return;
+  throw new Refusal(...REFUSALS[task?.status === 'missed' ? 'missed' : 'gone']);
 }
 
 export function refuseUnlessOwner(context) {

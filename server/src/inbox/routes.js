@@ -1,5 +1,4 @@
 import { inboxText, parse, requestSchemas, values } from '@shared-team-task/core';
-import { countRows } from '../db/count.js';
 import { queryOf } from '../http/query.js';
 import { readTeam } from '../teams/roster.js';
 import { toIso } from '../time/iso.js';
@@ -10,9 +9,6 @@ const EVENT_ID = /^\d{1,15}$/;
 const inboxQuery = values.record('The query', {
   before: values.matching('before', EVENT_ID, 'before must be the id of an event.'),
 });
-
-export const countUnread = (db, userId) =>
-  countRows(db.selectFrom('inbox').where('userId', '=', userId).where('readAt', 'is', null));
 
 function eventRecord(
   { number, teamId, userId, taskId, type, actorId, event, createdAt, readAt },

@@ -24,6 +24,9 @@ const DAILY_MAILS = {
   message: 'You can send at most 100 invites a day.',
 };
 
+const countMails = (write, userId, amount) =>
+  spend(write, { ...DAILY_MAILS, amount }, 'invite mails', userId);
+
 const hasMemberAt = ({ members }, address) => members.some(({ email }) => email === address);
 
 const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ');
@@ -40,7 +43,7 @@ function inviteMail({ email, code }, { inviter, teamName, publicUrl }) {
 /** One invite for each address. Inviting someone again mails the same code, so both mails work. */
 async function prepareInvites(team, addresses, createdBy) {
   const { db, write } = team;
-  await spend(write, { ...DAILY_MAILS, amount: addresses.length }, 'invite mails', createdBy);
+  await countMails(write, createdBy, addresses.length);
   const pending = await pendingInvites(db, team.id, write.now);
   const invites = [];
   for (const email of addresses) {
@@ -97,6 +100,7 @@ export function emailInviteRoutes(app, { teams, transact, clock, mailer, publicU
 
     await transact(async (write) => {
       const team = await write.openTeam(roster.team.id);
+      if (unsent.length > 0) await countMails(write, userId, -unsent.length);
       if (!team) return;
       for (const invite of invites) {
         if (!unsent.includes(invite)) await recordSent(team, invite, userId);

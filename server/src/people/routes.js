@@ -1,8 +1,7 @@
 import { parse, Refusal, requestSchemas } from '@shared-team-task/core';
 import { mailCode, redeemCode } from '../auth/mailed-codes.js';
-import { countUnread } from '../inbox/routes.js';
+import { countUnread } from '../inbox/store.js';
 import { deleteInvitesTo, invitesAwaiting } from '../invites/store.js';
-import { nextDigestAt } from '../reminders/digest-time.js';
 import { requireRole, teamRecord } from '../teams/roster.js';
 import { toIso } from '../time/iso.js';
 import { knownTimezone } from '../time/zones.js';
@@ -41,14 +40,6 @@ async function changeProfile(write, userId, { digestOn, timezone, ...plain }) {
   if (digestOn !== undefined) changes.digestOn = Number(digestOn);
   if (timezone) changes.timezone = knownTimezone(timezone);
   if (changes.lastTeamId) requireRole(await write.openTeam(changes.lastTeamId), userId);
-  const user = await findUser(write.db, userId);
-  if (
-    ['digestOn', 'digestTime', 'timezone'].some(
-      (key) => key in changes && changes[key] !== user[key],
-    )
-  ) {
-    changes.digestAt = nextDigestAt({ ...user, ...changes }, write.now);
-  }
   if (Object.keys(changes).length > 0) await updateUser(write, userId, changes);
 }
 

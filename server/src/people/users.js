@@ -20,11 +20,16 @@ export const settingsRecord = ({ id, digestOn, digestTime, dueSoonMinutes, timez
   timezone,
 });
 
-export async function findUser(db, id) {
-  const user = await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!user) throw unauthenticated();
-  return user;
-}
+const selectUser = (db, id) => db.selectFrom('users').selectAll().where('id', '=', id);
+
+// The account can be deleted after its request has been let in.
+export const findUser = (db, id) =>
+  selectUser(db, id).executeTakeFirstOrThrow(() => unauthenticated());
+
+const lockUser = (db, id) =>
+  selectUser(db, id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => unauthenticated());
 
 export const findUserByEmail = (db, email) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
@@ -56,19 +61,25 @@ export async function lockPersonAndTeams(write, userId, otherTeamIds = []) {
   }
   // Teams first, as every write does. Then look again: they may have joined one in between.
   await openTeams();
-  await write.db
-    .updateTable('users')
-    .set((eb) => ({ version: eb.ref('version') }))
-    .where('id', '=', userId)
-    .execute();
+  await lockUser(write.db, userId);
   return openTeams();
 }
+
+const DIGEST_SETTINGS = ['digestOn', 'digestTime', 'timezone'];
 
 /** Changes a person. A new name or address also reaches the rosters of their teams. */
 export async function updateUser(write, userId, changes) {
   const showsInRosters = 'displayName' in changes || 'email' in changes;
   const teams = showsInRosters ? await lockPersonAndTeams(write, userId) : [];
-  await write.db.updateTable('users').set(changes).where('id', '=', userId).execute();
+  const before = await lockUser(write.db, userId);
+  const after = { ...before, ...changes };
+  const movesDigest = DIGEST_SETTINGS.some((key) => after[key] !== before[key]);
+  const digestAt = movesDigest ? nextDigestAt(after, write.now) : before.digestAt;
+  await write.db
+    .updateTable('users')
+    .set({ ...changes, digestAt })
+    .where('id', '=', userId)
+    .execute();
   for (const team of teams) await updateMember(team, userId, {});
   write.touchedUserIds.add(userId);
 }

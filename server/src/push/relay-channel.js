@@ -9,21 +9,22 @@ const TIMEOUT_MS = 20_000;
 const DEAD_TOKEN =
   /Unregistered|NotRegistered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration/i;
 
-const forIos = ({ silent, data }, topic) => ({
+const forIos = ({ silent, data, tag }, topic) => ({
   platform: 1,
   topic,
+  collapse_id: tag,
   // expo-notifications hands the app only what is under `body`.
   data: { body: data },
   ...(silent ? { interruption_level: 'passive' } : { sound: 'default' }),
 });
 
 // The app creates both channels; "digest" has low importance.
-const forAndroid = ({ silent, data }) => ({
+const forAndroid = ({ silent, data, tag }) => ({
   platform: 2,
   data,
   android: {
     priority: silent ? 'normal' : 'high',
-    notification: { channel_id: silent ? 'digest' : 'tasks' },
+    notification: { channel_id: silent ? 'digest' : 'tasks', tag },
   },
 });
 

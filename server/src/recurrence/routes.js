@@ -1,4 +1,4 @@
-import { Refusal } from '@shared-team-task/core';
+import { refuseDeletedSeries } from '@shared-team-task/core';
 import { fromBody } from '../tasks/store.js';
 import { findSeries } from './store.js';
 
@@ -34,7 +34,7 @@ export function recurrenceRoutes(app, { teams }) {
   app.get('/teams/:teamId/recurrences/:id/history', (request) =>
     teams.reading(request, 'member', async (db) => {
       const series = await findSeries(db, request.params.teamId, request.params.id);
-      if (!series || series.deleted) throw new Refusal('not_found', 'This series was deleted.');
+      refuseDeletedSeries(series);
       return { occurrences: await recentOccurrences(db, series) };
     }),
   );

@@ -14,6 +14,7 @@ import { teamIdsOf } from '../teams/membership.js';
 import { readTeam } from '../teams/roster.js';
 import { toIso } from '../time/iso.js';
 import { zoneNamed } from '../time/zones.js';
+import { CLAIM_MS } from './claims.js';
 import { latestDigestTime, nextDigestAt } from './digest-time.js';
 
 const LATEST_MS = 3 * HOUR_MS;
@@ -66,9 +67,20 @@ function digestOf(user, agenda, now) {
       .slice(0, LISTED_TITLES)
       .map((task) => task.title)
       .join('\n'),
+    tag: `digest ${agenda.team.id}`,
     data: { teamId: agenda.team.id },
   };
 }
+
+/** Whether `digestAt` was still `from`: another run, or a change of settings, may have moved it. */
+const moveDigest = (db, userId, from, to) =>
+  db
+    .updateTable('users')
+    .set({ digestAt: to })
+    .where('id', '=', userId)
+    .where('digestAt', '=', from)
+    .returning('id')
+    .executeTakeFirst();
 
 export async function sendDigests({ database, clock, pushSender, log }) {
   const now = clock.now();
@@ -82,17 +94,7 @@ export async function sendDigests({ database, clock, pushSender, log }) {
     return agendas.get(teamId);
   };
 
-  /** Of all the runs that saw this digest due, the one that moves `digestAt` on gets to send it. */
-  const moveDigest = (userId, from, changes) =>
-    database.write((db) =>
-      db
-        .updateTable('users')
-        .set(changes)
-        .where('id', '=', userId)
-        .where('digestAt', '=', from)
-        .returning('id')
-        .executeTakeFirst(),
-    );
+  const claimedUntil = now + CLAIM_MS;
 
   async function claimDigests(user) {
     const { date, at } = latestDigestTime(user, now);
@@ -104,10 +106,19 @@ export async function sendDigests({ database, clock, pushSender, log }) {
     const messages = (await Promise.all(teamIds.map(agendaOf))).flatMap((agenda) =>
       digestOf(user, agenda, now),
     );
-    const digestAt = nextDigestAt(user, now);
-    const lastDigestDate = messages.length > 0 ? date : user.lastDigestDate;
-    const isOurs = await moveDigest(user.id, user.digestAt, { digestAt, lastDigestDate });
-    return { user, digestAt, messages: isOurs ? messages : [] };
+    const digestAt = messages.length > 0 ? claimedUntil : nextDigestAt(user, now);
+    const isOurs = await database.write((db) => moveDigest(db, user.id, user.digestAt, digestAt));
+    return { user, date, messages: isOurs ? messages : [] };
+  }
+
+  async function settle(db, { user, date }, wasSent) {
+    await moveDigest(db, user.id, claimedUntil, wasSent ? nextDigestAt(user, now) : user.digestAt);
+    if (wasSent)
+      await db
+        .updateTable('users')
+        .set({ lastDigestDate: date })
+        .where('id', '=', user.id)
+        .execute();
   }
 
   const due = await database.kysely
@@ -119,8 +130,8 @@ export async function sendDigests({ database, clock, pushSender, log }) {
     ({ messages }) => messages.length > 0,
   );
   const failed = new Set(await pushSender.send(claims.flatMap(({ messages }) => messages)));
-  const unsent = claims.filter(({ messages }) => messages.every((message) => failed.has(message)));
-  await inBatches(unsent, log, ({ user, digestAt }) =>
-    moveDigest(user.id, digestAt, { digestAt: user.digestAt, lastDigestDate: user.lastDigestDate }),
-  );
+  await inBatches(claims, log, (claim) => {
+    const wasSent = claim.messages.some((message) => !failed.has(message));
+    return database.write((db) => settle(db, claim, wasSent));
+  });
 }

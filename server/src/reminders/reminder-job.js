@@ -1,5 +1,4 @@
-// Due-soon and overdue pushes. A row in `reminders` is written before its push leaves, so that only
-// one run sends it, and is taken back if the relay was down, so that the next run tries again.
+// Due-soon and overdue pushes.
 import {
   byDueTime,
   DAY_MS,
@@ -8,47 +7,16 @@ import {
   occurrenceTask,
   stateAt,
 } from '@shared-team-task/core';
-import { prepared, slotsFor } from '../db/prepared.js';
 import { inBatches } from '../jobs/in-batches.js';
 import { withoutFloods } from '../push/sender.js';
 import { findSeries, seriesDueBy } from '../recurrence/store.js';
 import { findTask, LONGEST_LEAD_MS } from '../tasks/store.js';
 import { toIso, toMs } from '../time/iso.js';
+import { claimReminder, putOffTask, settleReminder } from './reminder-store.js';
 
 const DUE_SOON = -1;
 // An occurrence becomes a task within five minutes. One that has not will be recorded as missed.
 const OCCURRENCE_GRACE_MS = 10 * MINUTE_MS;
-
-const claimReminder = prepared((db) =>
-  db
-    .insertInto('reminders')
-    .values(slotsFor(['teamId', 'taskId', 'userId', 'dueAt', 'stage', 'expiresAt']))
-    .onConflict((conflict) =>
-      conflict
-        .columns(['teamId', 'taskId', 'userId'])
-        .doUpdateSet(({ ref }) => ({
-          dueAt: ref('excluded.dueAt'),
-          stage: ref('excluded.stage'),
-          expiresAt: ref('excluded.expiresAt'),
-        }))
-        .where((eb) =>
-          eb.or([
-            eb('reminders.dueAt', '!=', eb.ref('excluded.dueAt')),
-            eb('reminders.stage', '<', eb.ref('excluded.stage')),
-          ]),
-        ),
-    )
-    .returning('stage'),
-);
-
-const setRemindAt = prepared((db, $) =>
-  db
-    .updateTable('tasks')
-    .set({ remindAt: $.remindAt })
-    .where('teamId', '=', $.teamId)
-    .where('id', '=', $.taskId)
-    .where('status', '=', 'open'),
-);
 
 /** The ids of the tasks and series that may need a reminder, by team. Reads only the two time indexes. */
 async function candidatesByTeam(db, now) {
@@ -130,59 +98,50 @@ async function claimReminders(write, candidates) {
     const data = { teamId, taskId: task.id };
     for (const userId of recipientsOf(task, roster.facts, now)) {
       if (!leadOf.has(userId) || now < dueAt - leadOf.get(userId)) continue;
-      const [claimed] = await claimReminder(db, {
-        ...data,
+      const reminder = { ...data, userId, dueAt, stage };
+      if (!(await claimReminder(write, reminder))) continue;
+      messages.push({
         userId,
-        dueAt,
-        stage,
-        expiresAt: now + 2 * DAY_MS,
+        kind: stage === DUE_SOON ? 'dueSoon' : 'overdue',
+        title: roster.team.name,
+        body: bodyOf(task, stage, now),
+        tag: task.id,
+        data,
+        taskTitle: task.title,
+        reminder,
       });
-      const kind = stage === DUE_SOON ? 'dueSoon' : 'overdue';
-      if (claimed)
-        messages.push({
-          userId,
-          kind,
-          title: roster.team.name,
-          body: bodyOf(task, stage, now),
-          data,
-          task,
-        });
     }
-    if (stage !== DUE_SOON)
-      await setRemindAt(db, { ...data, remindAt: nextCheck(task, stage, now) });
+    if (stage !== DUE_SOON) await putOffTask(write, data, nextCheck(task, stage, now));
   }
   return messages;
 }
 
-async function takeBack({ db, now }, { userId, data, task }) {
-  await db
-    .deleteFrom('reminders')
-    .where((eb) => eb.and({ ...data, userId }))
-    .execute();
-  await db
-    .updateTable('tasks')
-    .set({ remindAt: now })
-    .where((eb) =>
-      eb.and({ teamId: data.teamId, id: task.id, status: 'open', dueAt: toMs(task.dueAt) }),
-    )
-    .execute();
+async function settleReminders(write, messages, unsent) {
+  await write.openTeam(messages[0].data.teamId);
+  for (const message of messages)
+    await settleReminder(write, message.reminder, !unsent.has(message));
 }
 
 const summarize = (parts) => ({
   title: `${parts.length} tasks are overdue`,
   body: parts
     .slice(0, 3)
-    .map(({ task }) => task.title)
+    .map(({ taskTitle }) => taskTitle)
     .join('\n'),
+  tag: parts[0].tag,
   parts,
 });
 
 export async function sendReminders({ database, clock, transact, pushSender, log }) {
   const teams = await candidatesByTeam(database.kysely, clock.now());
-  const messages = await inBatches(teams, log, (candidates) =>
+  const claimed = await inBatches(teams, log, (candidates) =>
     transact((write) => claimReminders(write, candidates)),
   );
-  const failed = await pushSender.send(withoutFloods(messages.flat(), 'overdue', summarize));
-  const unsent = failed.flatMap((message) => message.parts ?? message);
-  await inBatches(unsent, log, (message) => transact((write) => takeBack(write, message)));
+  const failed = await pushSender.send(withoutFloods(claimed.flat(), 'overdue', summarize));
+  const unsent = new Set(failed.flatMap((message) => message.parts ?? message));
+  await inBatches(
+    claimed.filter((messages) => messages.length > 0),
+    log,
+    (messages) => transact((write) => settleReminders(write, messages, unsent)),
+  );
 }

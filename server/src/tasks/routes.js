@@ -1,10 +1,9 @@
 import {
-  isListed,
   LIMITS,
   parse,
   parseAction,
   PRIORITIES,
-  Refusal,
+  refuseUnlessListed,
   taskFilter,
   values,
 } from '@shared-team-task/core';
@@ -74,9 +73,7 @@ export function taskRoutes(app, { transact, teams }) {
   app.get('/teams/:teamId/tasks/:taskId', (request) =>
     teams.reading(request, 'member', async (db, { roster }) => {
       const task = await findTask(db, request.params.teamId, request.params.taskId);
-      if (task?.status === 'missed')
-        throw new Refusal('not_found', 'This task was missed, and the next one has replaced it.');
-      if (!task || !isListed(task)) throw new Refusal('not_found', 'This task was deleted.');
+      refuseUnlessListed(task);
       return { task, history: await historyOf(db, task, roster) };
     }),
   );

@@ -1,4 +1,5 @@
 import { LIMITS, pruneSeries, pruneTask, Refusal } from '@shared-team-task/core';
+import { unauthenticated } from '../auth/sessions.js';
 import { countRows } from '../db/count.js';
 import { allSeries } from '../recurrence/store.js';
 import { tasksMentioning } from '../tasks/store.js';
@@ -13,7 +14,12 @@ export async function addMember(team, userId, role) {
     throw new Refusal('limit_reached', `A team can have at most ${LIMITS.membersPerTeam} members.`);
   }
   // First, because it locks the person against joining other teams at the same moment.
-  await db.updateTable('users').set({ lastTeamId: team.id }).where('id', '=', userId).execute();
+  await db
+    .updateTable('users')
+    .set({ lastTeamId: team.id })
+    .where('id', '=', userId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => unauthenticated());
   if (
     (await countRows(db.selectFrom('memberships').where('userId', '=', userId))) >=
     LIMITS.teamsPerPerson

@@ -1,5 +1,5 @@
 // A roster is all of a team but its tasks and series. Nearly every request needs it, and it seldom changes.
-import { FORMER_MEMBER, Refusal, teamFacts } from '@shared-team-task/core';
+import { FORMER_MEMBER, Refusal, refuseUnlessOwner, teamFacts } from '@shared-team-task/core';
 import { LRUCache } from 'lru-cache';
 import { prepared } from '../db/prepared.js';
 import { toIso } from '../time/iso.js';
@@ -95,9 +95,8 @@ export async function readTeam(db, teamId) {
 
 /** Returns `team` (read or locked) if the person has `role` in it; an owner has both roles. */
 export function requireRole(team, userId, role = 'member') {
-  const member = team?.roster.memberById.get(userId);
-  if (!member) throw new Refusal('not_a_member', 'You are not a member of this team.');
-  if (role === 'owner' && member.role !== 'owner')
-    throw new Refusal('forbidden', 'Only an owner can do that.');
+  if (!team?.roster.memberById.has(userId))
+    throw new Refusal('not_a_member', 'You are not a member of this team.');
+  if (role === 'owner') refuseUnlessOwner({ team: team.roster.facts, actorId: userId });
   return team;
 }

@@ -75,10 +75,15 @@ export class ExpectedSeries {
     this.now = now;
     if (due.length === 0) return;
     this.lastDay = due.at(-1);
-    for (const [day, task] of this.settings.replaceUnfinished ? this.tasks : []) {
-      if (task.status === 'open' && day < this.lastDay && task.dueAt <= now) task.status = 'missed';
-    }
+    this.replaceEarlier();
     for (const day of due) this.ensure(day, day === this.lastDay ? 'open' : 'missed');
+  }
+
+  replaceEarlier() {
+    for (const [day, task] of this.settings.replaceUnfinished ? this.tasks : []) {
+      if (task.status === 'open' && day < this.lastDay && task.dueAt <= this.now)
+        task.status = 'missed';
+    }
   }
 
   ensure(day, status, dueAt = this.timeOn(day)) {
@@ -104,6 +109,7 @@ export class ExpectedSeries {
       if (!this.runsOn(day) || this.timeOn(day) > now) continue;
       this.ensure(day, 'open', oldTime);
       this.lastDay = Math.max(this.lastDay, day);
+      this.replaceEarlier();
     }
   }
 

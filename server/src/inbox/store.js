@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { countRows } from '../db/count.js';
 import { prepared, preparedInsert } from '../db/prepared.js';
 
 const raiseVersion = prepared((db, $) =>
@@ -18,6 +19,7 @@ const insert = preparedInsert('inbox', [
   'actorId',
   'event',
   'createdAt',
+  'readAt',
 ]);
 
 // Literal, so that it matches the partial index.
@@ -29,6 +31,9 @@ const dropUnreadTicks = prepared((db, $) =>
     .where('teamId', '=', $.teamId)
     .where(sql`"type" = 'stepDone' and "readAt" is null`),
 );
+
+export const countUnread = (db, userId) =>
+  countRows(db.selectFrom('inbox').where('userId', '=', userId).where('readAt', 'is', null));
 
 /** Writes a transaction's inbox events. Returns everyone whose own data has changed in it. */
 export async function deliverEvents({ db, now, notices, touchedUserIds }) {
@@ -53,6 +58,8 @@ export async function deliverEvents({ db, now, notices, touchedUserIds }) {
         type: inboxType,
         actorId,
         createdAt: now,
+        // One's own Done is on record, but is no news.
+        readAt: userId === actorId ? now : null,
       };
       if (inboxType === 'stepDone') await dropUnreadTicks(db, row);
       const number = user.version - received.length + 1 + index;
