@@ -91,6 +91,17 @@ test('a team too big for the device keeps the person’s own tasks, and loads wh
   assert.equal(phone.titles().length, 43);
 });
 
+test('a huge team leaves room for the queue even where storage never refuses', async (t) => {
+  const world = await worldFor(t);
+  const { mara, ana, phoneOf } = world;
+  await Promise.all(Array.from({ length: 7 }, () => addLongTasks(mara, 100)));
+  await tasksFor(mara, ana, 'Mine');
+  const phone = await phoneOf(ana);
+  await reopenOffline(world, phone);
+  assert.ok(phone.disk.used() < 1_500_000);
+  assert.equal(phone.titles()[0], 'Mine');
+});
+
 test('a team whose cache made way for another’s is stored again on return', async (t) => {
   const world = await worldFor(t);
   const { mara, ana, phoneOf, pass } = world;
