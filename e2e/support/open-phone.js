@@ -1,8 +1,7 @@
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
 // The browser itself reports each refusal and each request made offline.
-// The other two come from react-native-modal and the toast library, on the web only.
-const EXPECTED_NOISE =
-  /^(Failed to load resource|BackHandler is not supported|Animated: `useNativeDriver`)/;
+// The other comes from react-native-modal, on the web only.
+const EXPECTED_NOISE = /^(Failed to load resource|BackHandler is not supported)/;
 
 const exactly = (name) => ({ name, exact: true });
 

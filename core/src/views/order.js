@@ -26,17 +26,29 @@ export function partitionPoint(sorted, isBefore) {
   return low;
 }
 
+function merged(sorted, added, compare) {
+  const result = [];
+  let next = 0;
+  for (const item of [...added].sort(compare)) {
+    const place = partitionPoint(sorted, (other) => compare(other, item) < 0);
+    for (; next < place; next += 1) result.push(sorted[next]);
+    result.push(item);
+  }
+  return result.concat(sorted.slice(next));
+}
+
 const FEW = 64;
 
-/** A sorted list without `dropped` and with `added`. A small change does not sort the whole again. */
+/** A sorted list without `dropped` and with `added`. What stays is never sorted again. */
 export function resorted(sorted, dropped, added, compare) {
   if (dropped.length + added.length === 0) return sorted;
   if (dropped.length + added.length > FEW) {
     const gone = new Set(dropped);
-    return sorted
-      .filter((item) => !gone.has(item))
-      .concat(added)
-      .sort(compare);
+    return merged(
+      gone.size > 0 ? sorted.filter((item) => !gone.has(item)) : sorted,
+      added,
+      compare,
+    );
   }
   const result = sorted.slice();
   const placeOf = (item) => partitionPoint(result, (other) => compare(other, item) < 0);

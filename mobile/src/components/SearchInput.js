@@ -1,6 +1,6 @@
 import { LIMITS } from '@shared-team-task/core';
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
@@ -13,7 +13,14 @@ const TYPING_PAUSE_MS = 120;
 
 export default function SearchInput({ onSearch }) {
   const [text, setText] = useState('');
-  const search = useMemo(() => debounce(onSearch, TYPING_PAUSE_MS), [onSearch]);
+  // A letter after a pause searches at once, as a transition, which gives way to the next letter.
+  const search = useMemo(
+    () =>
+      debounce((typed) => startTransition(() => onSearch(typed)), TYPING_PAUSE_MS, {
+        leading: true,
+      }),
+    [onSearch],
+  );
   useEffect(() => search.cancel, [search]);
 
   const handleChange = (typed) => {

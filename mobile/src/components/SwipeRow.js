@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import Icon from '../ui/Icon';
 import { Icons } from '../ui/icons';
@@ -8,13 +8,18 @@ import Words from '../ui/Words';
 const WIDTH = 104;
 
 /** Swiping to the left does the row's quick action. There is always a button for it too. */
-export default function SwipeRow({ label, onSwipe, onDragChange, children }) {
+export default function SwipeRow({ label, isDragged, onDragChange, onSwipe, children }) {
+  // The card covers this until it is dragged, so a row at rest is spared the icon and the word.
   const renderAction = () => (
     <View aria-hidden style={styles.action}>
-      <Icon icon={Icons.Check} color={colors.accentStrong} />
-      <Words kind="strong" color={colors.accentStrong}>
-        {label}
-      </Words>
+      {isDragged && (
+        <>
+          <Icon icon={Icons.Check} color={colors.accentStrong} />
+          <Words kind="strong" color={colors.accentStrong}>
+            {label}
+          </Words>
+        </>
+      )}
     </View>
   );
   const handleOpen = (_side, row) => {
@@ -29,6 +34,7 @@ export default function SwipeRow({ label, onSwipe, onDragChange, children }) {
       onSwipeableClose={() => onDragChange(false)}
       rightThreshold={WIDTH * 0.8}
       overshootRight={false}
+      useNativeAnimations={Platform.OS !== 'web'}
       containerStyle={styles.container}
     >
       {children}

@@ -62,6 +62,7 @@ function TaskCard({ task, today, isLate, isSnoozed, isQuiet, isOnMyList, buttons
   if (isQuiet || !quickAction) return card;
   return (
     <SwipeRow
+      isDragged={isDragged}
       onDragChange={setDragged}
       label={BUTTONS[quickAction].label}
       onSwipe={() => onAction(quickAction, task)}

@@ -9,6 +9,7 @@ import { colors, size, space } from '../ui/theme';
 import Words from '../ui/Words';
 import TapShield from './TapShield';
 import TaskCard from './TaskCard';
+import TaskListRow from './TaskListRow';
 
 export const dueSections = ({ overdue, today, later, undated }, traits) => [
   { title: 'Overdue', tasks: overdue, isAlarming: true, ...traits },
@@ -32,6 +33,9 @@ function rowAt(sections, index) {
   return undefined;
 }
 
+const FIRST_SCREENFUL = 7;
+const FEWEST_IN_SIGHT = 4;
+
 const keyOf = ({ section, task }) => task?.id ?? section.key ?? section.title;
 
 export default function TaskList({ sections, time, header }) {
@@ -40,6 +44,10 @@ export default function TaskList({ sections, time, header }) {
   const { facts } = useRoster();
   const actions = useTaskActions();
   const shield = useRef(null);
+  const lastInSight = useRef(FIRST_SCREENFUL);
+  const noteRowsInSight = useCallback(({ viewableItems }) => {
+    lastInSight.current = Math.max(FEWEST_IN_SIGHT, ...viewableItems.map(({ index }) => index));
+  }, []);
 
   const handleAction = useCallback(
     (name, task) => {
@@ -80,10 +88,10 @@ export default function TaskList({ sections, time, header }) {
     </Words>
   );
 
-  const renderRow = ({ item: { section, task } }) => (
-    <View style={styles.row}>
+  const renderRow = ({ item: { section, task }, index }) => (
+    <TaskListRow isBelowSight={index > lastInSight.current + 1}>
       {task ? renderTask(task, section) : (section.element ?? renderHeading(section))}
-    </View>
+    </TaskListRow>
   );
 
   return (
@@ -95,7 +103,8 @@ export default function TaskList({ sections, time, header }) {
         keyExtractor={keyOf}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        initialNumToRender={7}
+        onViewableItemsChanged={noteRowsInSight}
+        initialNumToRender={FIRST_SCREENFUL}
         maxToRenderPerBatch={4}
         windowSize={4}
         keyboardShouldPersistTaps="handled"
@@ -110,6 +119,5 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   // The last row can scroll clear of the floating button.
   content: { paddingTop: space.s, paddingBottom: size.floating + space.xxl },
-  row: { paddingHorizontal: space.l, paddingVertical: space.xs },
   heading: { marginTop: space.s },
 });

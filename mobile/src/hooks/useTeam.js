@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { teamRequests } from '../services/teamRequests';
 import { teamIn } from '../stores/profileStore';
@@ -14,12 +14,21 @@ export const useBoard = (selector) => useStore(useBoardStore(), selector);
 
 export const useRoster = () => useBoard((board) => board.roster);
 
-const ignoreChanges = () => () => {};
-
 /** The whole board, for a list. A screen that is out of sight does no work until it returns. */
 export function useBoardWhileFocused() {
-  const store = useBoardStore();
-  return useSyncExternalStore(useIsFocused() ? store.subscribe : ignoreChanges, store.getState);
+  const [store, navigation] = [useBoardStore(), useNavigation()];
+  // Not useIsFocused, which would render the list again just as the next screen is being drawn.
+  const subscribe = useCallback(
+    (onChange) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
 }
 
 export const useTeamId = () => useBoardStore().getState().teamId;

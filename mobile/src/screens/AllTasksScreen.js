@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import NewTaskButton from '../components/NewTaskButton';
 import TaskFilters from '../components/TaskFilters';
 import TaskList, { dueSections } from '../components/TaskList';
-import { useProfile } from '../hooks/useAccount';
+import { useAccount, useProfile } from '../hooks/useAccount';
 import { useDoneTasks } from '../hooks/useDoneTasks';
 import { useBoardWhileFocused, useIsOwner } from '../hooks/useTeam';
 import { useTime } from '../hooks/useTime';
@@ -29,29 +29,44 @@ function useFilters({ teamId, roster }, search) {
   );
 }
 
-function emptyWords({ assigneeFilter, priorityFilter, search, showDone }, isOwner) {
+function NoTasks({ filters: { assigneeFilter, priorityFilter, search, showDone }, onClear }) {
+  const isOwner = useIsOwner();
   if (assigneeFilter || priorityFilter || search.trim()) {
-    return {
-      icon: Icons.Search,
-      title: 'No tasks match',
-      text: showDone ? 'Try another filter.' : 'Try another filter, or show done tasks.',
-    };
+    return (
+      <EmptyState
+        icon={Icons.Search}
+        title="No tasks match"
+        text={showDone ? 'Try another filter.' : 'Try another filter, or show done tasks.'}
+      >
+        <Button kind="link" label="Clear filters" onPress={onClear} />
+      </EmptyState>
+    );
   }
-  return {
-    icon: Icons.ClipboardList,
-    title: 'No open tasks',
-    text: isOwner ? 'Tap + to add one.' : 'New ones appear here at once.',
-  };
+  return (
+    <EmptyState
+      icon={Icons.ClipboardList}
+      title="No open tasks"
+      text={isOwner ? 'Tap + to add one.' : 'New ones appear here at once.'}
+    />
+  );
 }
 
 export default function AllTasksScreen() {
+  const { profile } = useAccount();
   const board = useBoardWhileFocused();
-  const isOwner = useIsOwner();
   const time = useTime();
   const [search, setSearch] = useState('');
+  // A new key empties the search field and scrolls the filters back to their start.
+  const [filtersKey, setFiltersKey] = useState(0);
   const filters = useFilters(board, search);
   const lists = allTasksLists(board, filters, time);
   const done = useDoneTasks(board, filters);
+
+  function clearFilters() {
+    profile.setView(board.teamId, { assigneeFilter: null, priorityFilter: null });
+    setSearch('');
+    setFiltersKey(filtersKey + 1);
+  }
 
   const older = (
     <Button
@@ -75,10 +90,13 @@ export default function AllTasksScreen() {
     <>
       <TaskList
         time={time}
-        header={<TaskFilters filters={filters} onSearch={setSearch} />}
+        header={<TaskFilters key={filtersKey} filters={filters} onSearch={setSearch} />}
         sections={[
           ...sections,
-          isEmpty && { key: 'empty', element: <EmptyState {...emptyWords(filters, isOwner)} /> },
+          isEmpty && {
+            key: 'empty',
+            element: <NoTasks filters={filters} onClear={clearFilters} />,
+          },
         ]}
       />
       <NewTaskButton />

@@ -1,6 +1,6 @@
 import { teamFacts } from '@shared-team-task/core';
 import { createStore } from 'zustand/vanilla';
-import { boardView, rosterView, withQueue } from '../sync/boardView.js';
+import { boardView, NO_SERIES, rosterView, withQueue } from '../sync/boardView.js';
 import { emptyConfirmed, withChanges } from '../sync/confirmedState.js';
 import { createTeamCache } from '../sync/teamCache.js';
 import { teamZone } from '../utils/teamZone.js';
@@ -10,7 +10,7 @@ const SAVE_DELAY_MS = 150;
 
 /** One team's lists. `roster` is null until the cache or the server has supplied them. */
 export function createBoardStore({ teamId, userId, queue, storage, device }) {
-  const store = createStore(() => ({ teamId, roster: null }));
+  const store = createStore(() => ({ teamId, roster: null, ...NO_SERIES }));
   const cache = createTeamCache(storage, { teamId, userId });
   let confirmed = emptyConfirmed();
   let overlay = null;

@@ -5,6 +5,7 @@ import {
   FORMER_MEMBER,
   isListed,
   occurrenceTask,
+  resorted,
   seriesIdOf,
 } from '@shared-team-task/core';
 import { relisted } from './confirmedState.js';
@@ -53,18 +54,28 @@ function upcomingTasksOf(series) {
   return upcomingBySeries.get(series);
 }
 
+const notIn = (seriesById, allSeries) =>
+  allSeries.filter((series) => seriesById.get(series.id) !== series);
+
 function seriesView(previous, { confirmed, series: changed }) {
-  const seriesById = new Map(
-    [...confirmed.series, ...changed].filter(([, series]) => !series.deleted),
+  const seriesById = new Map(confirmed.series);
+  changed.forEach((series, id) =>
+    series.deleted ? seriesById.delete(id) : seriesById.set(id, series),
   );
   const allSeries = [...seriesById.values()];
-  const isSame =
-    allSeries.length === previous.allSeries?.length &&
-    allSeries.every((each, index) => each === previous.allSeries[index]);
-  if (isSame) return {};
-  const upcoming = allSeries.flatMap(upcomingTasksOf).sort(byDueTime);
+  const dropped = notIn(seriesById, previous.allSeries);
+  const added = notIn(previous.seriesById, allSeries);
+  if (dropped.length + added.length === 0) return {};
+  const upcoming = resorted(
+    previous.upcoming,
+    dropped.flatMap(upcomingTasksOf),
+    added.flatMap(upcomingTasksOf),
+    byDueTime,
+  );
   return { seriesById, allSeries, upcoming };
 }
+
+export const NO_SERIES = { seriesById: new Map(), allSeries: [], upcoming: [] };
 
 /** The next state of a board store, as changes to `previous`. */
 export function boardView(previous, overlay) {
