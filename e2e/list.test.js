@@ -40,3 +40,18 @@ test('filters and search reach open tasks and long-done ones', async (t) => {
   await phone.press('Reopen');
   await phone.see('Mark done');
 });
+
+test('clearing filters that match nothing brings back the list', async (t) => {
+  const { server, phoneOf } = await startWorld(t);
+  const [mara] = await createTeam(server, ['Mara']);
+  await mara.createTask({ title: 'Mop', assigneeIds: [mara.id] });
+  const phone = await phoneOf(mara);
+  await phone.openTab('All tasks');
+  await phone.choose('Unclaimed');
+  await phone.choose('Urgent');
+  await phone.enter('Search by title', 'oven');
+  await phone.see('No tasks match');
+  await phone.press('Clear filters');
+  await phone.card('Mop').waitFor();
+  assert.equal(await phone.field('Search by title').inputValue(), '');
+});
