@@ -58,7 +58,6 @@ export function createBoardStore({ teamId, userId, queue, storage, device }) {
     loaded,
     cache,
     cursor: () => confirmed.cursor,
-    forgetCache: cache.forget,
 
     receive(changes) {
       const { confirmed: next, touchedIds } = withChanges(confirmed, changes);
