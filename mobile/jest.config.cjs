@@ -3,10 +3,10 @@ process.env.TZ = 'Europe/Istanbul';
 // Leaves Node's fetch in place, for the tests' own calls to the server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const phone = (platform) => ({
+const phone = (platform, ...otherTests) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: ['<rootDir>/test/phone/*.test.js'],
+  testMatch: ['<rootDir>/test/phone/*.test.js', ...otherTests],
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/support/nativeFakes.js',
@@ -21,10 +21,9 @@ const phone = (platform) => ({
   },
 });
 
-const build = { displayName: 'build', testMatch: ['<rootDir>/test/build.test.js'] };
-
 module.exports = {
-  projects: [phone('ios'), phone('android'), build],
+  // build.test.js checks both platforms in one run.
+  projects: [phone('ios'), phone('android', '<rootDir>/test/build.test.js')],
   maxWorkers: 2,
   // The first run transforms all of React Native.
   testTimeout: 600_000,

@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure, render } from '@testing-library/react-native';
+import axios from 'axios';
 import Constants from 'expo-constants';
 import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { system } from './fakeNotifications';
@@ -51,6 +52,12 @@ export function setUpPhone() {
     phone.server = await startServer(system.deliver);
     // The app reads its server's address as it loads.
     Constants.expoConfig.extra.apiUrl = phone.server.url;
+    // So that Jest ends at once: Node's redirect follower and the app's last pauses leave timers behind.
+    axios.defaults.maxRedirects = 0;
+    jest.requireActual('../../src/services/device').device.schedule = (callback, ms) => {
+      const timer = setTimeout(callback, ms).unref();
+      return () => clearTimeout(timer);
+    };
     App = jest.requireActual('../../App').default;
     ({ session } = jest.requireActual('../../src/services/session'));
   });
