@@ -190,3 +190,22 @@ test('a client that polls during simultaneous writes misses none', async (t) => 
   await writes;
   assert.deepEqual(state, merged({}, await ana.load()));
 });
+
+test('a full load of many tasks has each once, however their times bunch, plain or compressed', async (t) => {
+  const { server, mara } = await cafeFor(t, { names: ['Mara'] });
+  const ids = [];
+  for (const count of [1, 210, 150, 60]) {
+    const made = Array.from({ length: count }, () => mara.createTask({ title: 'Crème ☕' }));
+    ids.push(...(await Promise.all(made)).map(({ id }) => id));
+    server.clock.advance(1);
+  }
+  await mara.act('task.done', { taskId: ids[5] });
+
+  for (const encoding of ['identity', 'gzip', 'br']) {
+    const { body, headers } = await mara.request('GET', `${mara.path}/changes`, undefined, {
+      'accept-encoding': encoding,
+    });
+    assert.equal(headers.get('content-encoding') ?? 'identity', encoding);
+    assert.deepEqual(body.tasks.map(({ id }) => id).sort(), ids.toSorted());
+  }
+});

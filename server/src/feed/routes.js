@@ -2,7 +2,8 @@ import { invalid } from '@shared-team-task/core';
 import { findSession } from '../auth/sessions.js';
 import { queryOf } from '../http/query.js';
 import { requireRole } from '../teams/roster.js';
-import { changesJson, isEmpty } from './changes.js';
+import { isEmpty } from './changes.js';
+import { changesJson } from './reply.js';
 import { sharedReader } from './shared-reader.js';
 
 const LONGEST_WAIT_SECONDS = 25;

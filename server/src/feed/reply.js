@@ -1,0 +1,44 @@
+import { Readable } from 'node:stream';
+import { labelRecord } from '../teams/roster.js';
+import { toIso } from '../time/iso.js';
+import { utcOffsetMinutes } from '../time/zones.js';
+import { cursorOf } from './cursor.js';
+
+function rosterChanges({ roster, since, state }, userId) {
+  const isNew = ({ seq }) => since === null || seq > since;
+  if (!isNew({ seq: state.rosterSeq })) return { members: [], categories: [], locations: [] };
+  const reader = roster.memberById.get(userId);
+  // A change of the reader's own role changes what they may see of everyone.
+  const members = isNew(reader) ? roster.members : roster.members.filter(isNew);
+  return {
+    team: roster.team,
+    members: members.map(({ userId, displayName, role, joinedAt, email }) => ({
+      userId,
+      displayName,
+      role,
+      joinedAt: toIso(joinedAt),
+      email: reader.role === 'owner' ? email : undefined,
+    })),
+    categories: roster.categories.filter(isNew).map(labelRecord),
+    locations: roster.locations.filter(isNew).map(labelRecord),
+  };
+}
+
+/** The JSON of `changes` for one reader. A full load is a stream, so that it is never copied whole. */
+export function changesJson(changes, { userId, version }, now) {
+  const head = JSON.stringify({
+    cursor: cursorOf(changes.state),
+    reset: changes.since === null,
+    serverTime: toIso(now),
+    utcOffsetMinutes: utcOffsetMinutes(changes.roster.team.timezone, now),
+    personal: version,
+    ...rosterChanges(changes, userId),
+    removed: changes.removed,
+  });
+  const pieces = [
+    `${head.slice(0, -1)},"tasks":[`,
+    ...changes.taskRuns.flatMap((run, index) => (index > 0 ? [',', run] : run)),
+    `],"recurrences":[${changes.seriesRun}]}`,
+  ];
+  return changes.since === null ? Readable.from(pieces) : pieces.join('');
+}
