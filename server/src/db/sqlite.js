@@ -64,6 +64,8 @@ function groupCommitter(connection, transaction) {
   }
 
   async function runAll(trx, writes) {
+    // A savepoint copies every page that it changes, and a lone write has the transaction to itself.
+    if (writes.length === 1) return [{ value: await writes[0].work(trx) }];
     const results = [];
     for (const write of writes) results.push(await runInSavepoint(trx, write));
     return results;
