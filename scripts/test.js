@@ -40,7 +40,7 @@ const STAGES = {
     }
   },
   sync: () => nodeTests('mobile/test/sync'),
-  app: () => run('npx', ['jest', '--forceExit'], { cwd: 'mobile' }),
+  app: () => run('npx', ['jest'], { cwd: 'mobile' }),
   bundles() {
     const folder = mkdtempSync(join(tmpdir(), 'shared-team-task-bundles-'));
     // Hermes' compiler is not built for Linux on Arm.

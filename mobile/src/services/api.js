@@ -36,8 +36,10 @@ export function createApi({ baseUrl, adapter }) {
   const http = create({ baseURL: `${baseUrl}/api`, adapter, validateStatus: null });
   return async (method, url, { token, body, expects, timeout = TIMEOUT_MS, ...options } = {}) => {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    // Left empty, a POST gets its content type from the phone's HTTP stack, and the server takes only JSON.
+    const data = body ?? (method === 'POST' ? {} : undefined);
     const response = await http
-      .request({ method, url, headers, data: body, timeout, ...options })
+      .request({ method, url, headers, data, timeout, ...options })
       .catch(() => null);
     // A Wi-Fi login page or a proxy may answer in the server's place, with any status.
     const json = typeof response?.data === 'object' ? response.data : null;
