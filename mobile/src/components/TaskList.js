@@ -34,6 +34,7 @@ function rowAt(sections, index) {
 }
 
 const FIRST_SCREENFUL = 7;
+// A list that showed next to nothing may be full again in the next frame.
 const FEWEST_IN_SIGHT = 4;
 
 const keyOf = ({ section, task }) => task?.id ?? section.key ?? section.title;
@@ -88,20 +89,23 @@ export default function TaskList({ sections, time, header }) {
     </Words>
   );
 
-  const renderRow = ({ item: { section, task }, index }) => (
-    <TaskListRow isBelowSight={index > lastInSight.current + 1}>
-      {task ? renderTask(task, section) : (section.element ?? renderHeading(section))}
-    </TaskListRow>
-  );
+  const renderRow = ({ item: { section, task } }) =>
+    task ? renderTask(task, section) : (section.element ?? renderHeading(section));
+
+  const itemAt = (data, index) => ({
+    ...rowAt(data, index),
+    isBelowSight: index > lastInSight.current + 1,
+  });
 
   return (
     <View style={styles.frame}>
       <VirtualizedList
         data={sections.filter(Boolean)}
         getItemCount={countRows}
-        getItem={rowAt}
+        getItem={itemAt}
         keyExtractor={keyOf}
         renderItem={renderRow}
+        CellRendererComponent={TaskListRow}
         ListHeaderComponent={header}
         onViewableItemsChanged={noteRowsInSight}
         initialNumToRender={FIRST_SCREENFUL}

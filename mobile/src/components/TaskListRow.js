@@ -4,9 +4,9 @@ import { space } from '../ui/theme';
 
 const USUAL_HEIGHT = 120;
 
-/** A row that arrives `isBelowSight` stays blank for one frame, so that the rows in sight come first. */
-export default function TaskListRow({ isBelowSight, children }) {
-  const [isWaiting, setWaiting] = useState(isBelowSight);
+/** The list's cell. One that arrives below the screen stays blank for one frame: those in sight come first. */
+export default function TaskListRow({ item, onLayout, onFocusCapture, children }) {
+  const [isWaiting, setWaiting] = useState(item.isBelowSight);
 
   useEffect(() => {
     if (!isWaiting) return undefined;
@@ -14,7 +14,15 @@ export default function TaskListRow({ isBelowSight, children }) {
     return () => cancelAnimationFrame(frame);
   }, [isWaiting]);
 
-  return <View style={isWaiting ? styles.blank : styles.row}>{!isWaiting && children}</View>;
+  return (
+    <View
+      style={isWaiting ? styles.blank : styles.row}
+      onLayout={onLayout}
+      onFocusCapture={onFocusCapture}
+    >
+      {!isWaiting && children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
