@@ -7,6 +7,18 @@ const forbidImports = (files, group, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 
+const NOT_IN_HERMES = [
+  'toSorted',
+  'groupBy',
+  'fromAsync',
+  'throwIfAborted',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'DisplayNames',
+].map((property) => ({ property, message: 'The phone’s JavaScript engine lacks it.' }));
+
 export default defineConfig([
   globalIgnores(['mobile/dist', 'mobile/.expo', 'mobile/ios', 'mobile/android', 'data']),
   expo,
@@ -30,6 +42,10 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['{core,mobile}/src/**'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
   forbidImports(
     ['core/src/**'],
     ['node:*', 'react*', '@shared-team-task/*', '**/server/**', '**/mobile/**'],
