@@ -17,7 +17,7 @@ const typed = (schema, label, kind) =>
     .label(label);
 
 /** A string that is stored as `clean` gives it; `faultOf` words what is wrong with that, if anything. */
-export const checkedString = (label, clean, faultOf) =>
+const checkedString = (label, clean, faultOf) =>
   typed(string(), label, 'text')
     .transform((value) => (typeof value === 'string' ? clean(value) : value))
     .test('valid', (value, { createError }) => {

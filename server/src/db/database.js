@@ -13,6 +13,8 @@ import { openSqlite } from './sqlite.js';
  * - `announce(trx, keys)`: on commit, tells the other processes' `listen` handlers
  * - `listen({ onKeys, onGap })`: `onGap` means that announcements may have been missed
  * - `isOutage(error)`: whether an error is the database's and may pass, not the request's
+ *
+ * `kysely` and every `trx` also have `runPrepared(statement, values)`, which only `prepared` calls.
  */
 export async function connect({ databaseUrl, file }) {
   try {
