@@ -33,7 +33,13 @@ export const offlineError = (response) =>
  * ApiError. `expects` is a key without which a reply is not the server's.
  */
 export function createApi({ baseUrl, adapter }) {
-  const http = create({ baseURL: `${baseUrl}/api`, adapter, validateStatus: null });
+  const http = create({
+    baseURL: `${baseUrl}/api`,
+    adapter,
+    validateStatus: null,
+    // The API uses no cookies, and looking for one holds each request back until the page is at rest.
+    withXSRFToken: false,
+  });
   return async (method, url, { token, body, expects, timeout = TIMEOUT_MS, ...options } = {}) => {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     // Left empty, a POST gets its content type from the phone's HTTP stack, and the server takes only JSON.
