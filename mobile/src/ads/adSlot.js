@@ -10,7 +10,7 @@ export function createAdSlot(storage) {
   /** Opens the consent form, whatever the earlier answer. */
   async function reviewConsent() {
     const current = await storage.read(CONSENT_NAME);
-    const answer = await openSheet(AdConsentModal, { current });
+    const answer = await openSheet(AdConsentModal, { current }, { outlastsScreen: true });
     if (answer) await storage.write([[CONSENT_NAME, answer]]);
     return answer ?? current;
   }
@@ -19,7 +19,7 @@ export function createAdSlot(storage) {
     reviewConsent,
     requestConsent: async () => (await storage.read(CONSENT_NAME)) ?? reviewConsent(),
     async show() {
-      await openSheet(AdPlaceholderModal, {}, { isFullScreen: true });
+      await openSheet(AdPlaceholderModal, {}, { isFullScreen: true, outlastsScreen: true });
       return 'shown';
     },
   };

@@ -4,11 +4,11 @@ import Row from '../ui/Row';
 import { colors, space } from '../ui/theme';
 import Words from '../ui/Words';
 
-/** A small icon and a few words on a card. */
-export default function Fact({ icon, text, color = colors.muted, isStrong }) {
+/** A small icon and a few words on a card. `meaning` is what the icon says to a screen reader. */
+export default function Fact({ icon, meaning, text, color = colors.muted, isStrong }) {
   return (
     <Row style={styles.fact}>
-      <Icon icon={icon} size={15} color={color} />
+      <Icon icon={icon} label={meaning} size={15} color={color} />
       <Words kind="caption" color={color} style={isStrong && styles.strong}>
         {text}
       </Words>

@@ -20,19 +20,28 @@ export default function TaskFacts({ task, today, isLate, snoozedUntil }) {
       {task.status === 'done' && (
         <Fact
           icon={Icons.CircleCheck}
+          meaning="Done by"
           color={colors.accentStrong}
           text={`${nameOf(task.completedBy)} · ${momentWords(task.completedAt, today)}`}
         />
       )}
       {isLate ? (
-        <Fact icon={Icons.TriangleAlert} text={due} color={colors.danger} isStrong />
+        <Fact
+          icon={Icons.TriangleAlert}
+          meaning="Overdue"
+          text={due}
+          color={colors.danger}
+          isStrong
+        />
       ) : (
         (task.status !== 'done' || task.dueAt) && (
           <Fact icon={Icons.Clock} text={task.status === 'done' ? `Due: ${due}` : due} />
         )
       )}
       {repeat && <Fact icon={Icons.Repeat} text={repeat} />}
-      {task.steps.length > 0 && <Fact icon={Icons.ListChecks} text={stepProgress(task)} />}
+      {task.steps.length > 0 && (
+        <Fact icon={Icons.ListChecks} meaning="Steps" text={stepProgress(task)} />
+      )}
       {snoozedUntil && (
         <Fact
           icon={Icons.AlarmClock}

@@ -7,7 +7,6 @@ import { useTaskActions } from '../hooks/useTaskActions';
 import { useRoster } from '../hooks/useTeam';
 import { colors, size, space } from '../ui/theme';
 import Words from '../ui/Words';
-import TapShield from './TapShield';
 import TaskCard from './TaskCard';
 import TaskListRow from './TaskListRow';
 
@@ -44,7 +43,6 @@ export default function TaskList({ sections, time, header }) {
   const { userId } = useAccount();
   const { facts } = useRoster();
   const actions = useTaskActions();
-  const shield = useRef(null);
   const lastInSight = useRef(FIRST_SCREENFUL);
   const noteRowsInSight = useCallback(({ viewableItems }) => {
     lastInSight.current = Math.max(FEWEST_IN_SIGHT, ...viewableItems.map(({ index }) => index));
@@ -53,7 +51,6 @@ export default function TaskList({ sections, time, header }) {
   const handleAction = useCallback(
     (name, task) => {
       if (name === 'open') return navigation.navigate('TaskDetail', { taskId: task.id });
-      if (name === 'done' || name === 'claim') shield.current.raise();
       return actions[name](task);
     },
     [navigation, actions],
@@ -114,7 +111,6 @@ export default function TaskList({ sections, time, header }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <TapShield ref={shield} />
     </View>
   );
 }

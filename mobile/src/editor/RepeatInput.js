@@ -1,14 +1,16 @@
-import { useRoster } from '../hooks/useTeam';
+import { useBoard, useRoster } from '../hooks/useTeam';
 import { device } from '../services/device';
 import Choices from '../ui/Choices';
 import DateTimeInput from '../ui/DateTimeInput';
 import IconButton from '../ui/IconButton';
 import { Icons } from '../ui/icons';
+import Notice from '../ui/Notice';
 import Row from '../ui/Row';
 import Section from '../ui/Section';
 import SwitchRow from '../ui/SwitchRow';
 import Words from '../ui/Words';
-import { repeats } from './formValues';
+import { repeatWords } from '../utils/taskWords';
+import { repeats, taskFields } from './formValues';
 import NextDatesPreview from './NextDatesPreview';
 import TurnsInput from './TurnsInput';
 import WeekdaysInput from './WeekdaysInput';
@@ -21,11 +23,24 @@ const KINDS = [
 
 export default function RepeatInput({ subject, form }) {
   const { values, errors, change } = form;
-  const { timezone } = useRoster().team;
+  const {
+    team: { timezone },
+    facts: { zone },
+  } = useRoster();
   const isMadeToRepeat = Boolean(subject.task) && !subject.series;
-  // A due time that was already picked is most likely the time to repeat at.
-  const handleKind = (repeat) =>
-    change({ repeat, ...(!repeats(values) && values.dueTime && { timeOfDay: values.dueTime }) });
+  const namesake = useBoard(({ allSeries }) =>
+    subject.series
+      ? undefined
+      : allSeries.find(({ template }) => template.title === values.title.trim()),
+  );
+
+  function handleKind(repeat) {
+    // A due time that was already picked is most likely when to start, on the team's clock.
+    const { dueAt } = taskFields(values);
+    const start = !repeats(values) &&
+      dueAt && { timeOfDay: zone.timeAt(dueAt), startsOn: zone.dateAt(dueAt) };
+    change({ repeat, ...start });
+  }
 
   return (
     <>
@@ -38,6 +53,13 @@ export default function RepeatInput({ subject, form }) {
         />
         {values.repeat === 'weekly' && (
           <WeekdaysInput weekdays={values.weekdays} onChange={(weekdays) => change({ weekdays })} />
+        )}
+        {namesake && (
+          <Notice
+            tone={repeats(values) ? 'warning' : 'info'}
+            icon={Icons.Repeat}
+            text={`A task with this title already repeats (${repeatWords(namesake)}).`}
+          />
         )}
       </Section>
       {repeats(values) && (

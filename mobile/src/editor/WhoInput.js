@@ -13,6 +13,7 @@ import Tappable from '../ui/Tappable';
 import { colors, radius, size, space } from '../ui/theme';
 import Words from '../ui/Words';
 import { toggled } from '../utils/toggled';
+import { declinerIdsOf } from './formValues';
 
 const MODES = [
   { value: 'one', label: 'One person' },
@@ -23,7 +24,7 @@ const MOST_PEOPLE = { open: 0, one: 1, several: Infinity };
 // More would push the rest of the editor out of sight.
 const FIRST_SHOWN = 8;
 
-export default function WhoInput({ form: { values, initialValues, errors, change } }) {
+export default function WhoInput({ subject, form: { values, initialValues, errors, change } }) {
   const { userId: myId } = useAccount();
   const { members } = useRoster();
   const { mode, assigneeIds } = values;
@@ -35,8 +36,12 @@ export default function WhoInput({ form: { values, initialValues, errors, change
       userId === myId ||
       initialValues.assigneeIds.includes(userId),
   );
-  const handleMode = (next) =>
-    change({ mode: next, assigneeIds: assigneeIds.slice(0, MOST_PEOPLE[next]) });
+  const hasDeclined = (userId) => declinerIdsOf(subject).includes(userId);
+  function handleMode(next) {
+    const kept =
+      next === 'several' ? assigneeIds : assigneeIds.filter((userId) => !hasDeclined(userId));
+    change({ mode: next, assigneeIds: kept.slice(0, MOST_PEOPLE[next]) });
+  }
   // Tapping a person on an open task assigns it to them, which saves a tap on the commonest path.
   const handlePerson = (userId) =>
     change(
@@ -68,6 +73,7 @@ export default function WhoInput({ form: { values, initialValues, errors, change
                 <Disc id={userId} name={displayName} />
               )}
               <Words numberOfLines={1}>{userId === myId ? 'You' : displayName}</Words>
+              {hasDeclined(userId) && <Words kind="caption">declined</Words>}
             </Tappable>
           );
         })}

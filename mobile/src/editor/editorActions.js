@@ -15,6 +15,10 @@ function taskEdit({ task, taskStamp }, wanted, keys) {
   return [{ type: 'task.edit', taskId: task.id, baseUpdatedAt: taskStamp, fields, was }];
 }
 
+// With turns, the series decides whose each day is; one day must not go to everyone in the rota.
+const withoutRota = (keys, { takeTurns }) =>
+  keys.filter((key) => key !== 'assigneeIds' || !takeTurns);
+
 function seriesEdits(subject, values) {
   const { task, series, seriesStamp } = subject;
   const { template: oldTemplate, ...oldSchedule } = fieldsOfSeries(series);
@@ -27,10 +31,8 @@ function seriesEdits(subject, values) {
   const scheduleKeys = changedKeys(oldSchedule, schedule);
   if (templateKeys.length + scheduleKeys.length === 0) return [];
 
-  // With turns, the series decides whose each day is; this day must not go to everyone in the rota.
-  const keysOfTask = templateKeys.filter((key) => key !== 'assigneeIds' || !schedule.takeTurns);
   return [
-    ...(task ? taskEdit(subject, template, keysOfTask) : []),
+    ...(task ? taskEdit(subject, template, withoutRota(templateKeys, schedule)) : []),
     {
       type: 'recurrence.edit',
       recurrenceId: series.id,
@@ -54,10 +56,11 @@ export function editorActions(subject, values, { context, newId }) {
         : { type: 'task.create', taskId: newId, fields: wanted },
     ];
 
-  const edit = taskEdit(subject, wanted, changedKeys(taskFields(initialValuesOf(subject)), wanted));
-  if (!repeats(values)) return edit;
+  const keys = changedKeys(taskFields(initialValuesOf(subject)), wanted);
+  if (!repeats(values)) return taskEdit(subject, wanted, keys);
   const startsOn = addDays(context.team.zone.dateAt(wanted.dueAt ?? context.now), 1);
-  return [...edit, newSeries({ ...seriesFields(values), startsOn })];
+  const fields = { ...seriesFields(values), startsOn };
+  return [...taskEdit(subject, wanted, withoutRota(keys, fields)), newSeries(fields)];
 }
 
 /** The series' next occurrences if it were saved now, by the same rules as the server's. */

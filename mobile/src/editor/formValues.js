@@ -32,7 +32,7 @@ export const dueValues = (dueAt) => ({
 
 function valuesOfTask(task) {
   const { dueAt, ...fields } = fieldsOfTask(task);
-  return { ...fields, ...dueValues(dueAt), ...(dueAt && { timeOfDay: deviceTime(dueAt) }) };
+  return { ...fields, ...dueValues(dueAt) };
 }
 
 const valuesOfSeries = (series) => ({
@@ -100,9 +100,6 @@ export function faultsOf(values, subject) {
     ...(ofTask && faultsIn(taskFieldsSchema, taskFields(values))),
     ...(series && { ...faultsIn(seriesFieldsSchema, series), ...seriesFaults(series) }),
   };
-  if (values.mode !== 'open' && values.assigneeIds.length === 0) {
-    faults.assigneeIds = 'Choose who does it, or leave it open to claim.';
-  }
   if (ofTask && !values.dueDate !== !values.dueTime)
     faults.dueAt = 'A due time needs both a date and a time.';
   // Blank steps are not saved, so the schema counts steps differently than the form shows them.
@@ -112,4 +109,20 @@ export function faultsOf(values, subject) {
     delete faults[name];
   });
   return faults;
+}
+
+/** Those who declined the task stay declined through an edit of it. */
+export const declinerIdsOf = ({ task, series }) =>
+  (series ? [] : (task?.assignments ?? []))
+    .filter(({ state }) => state === 'declined')
+    .map(({ userId }) => userId);
+
+/** A named task needs someone who is still in the team, and has not declined it. */
+export function whoFaults({ mode, assigneeIds }, subject, memberIds) {
+  const present = assigneeIds.filter((userId) => memberIds.has(userId));
+  if (mode === 'open' || present.some((userId) => !declinerIdsOf(subject).includes(userId)))
+    return {};
+  const advice =
+    present.length > 0 ? 'They have declined it. Choose someone else' : 'Choose who does it';
+  return { assigneeIds: `${advice}, or leave it open to claim.` };
 }

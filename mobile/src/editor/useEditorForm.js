@@ -7,16 +7,19 @@ import { useBoardStore, useTeamId } from '../hooks/useTeam';
 import { useUnloadWarning } from '../hooks/useUnloadWarning';
 import { device } from '../services/device';
 import { confirmDanger } from '../ui/questions';
+import { raiseTapShield } from '../ui/TapShield';
 import { showToast } from '../ui/toasts';
 import { editorActions } from './editorActions';
-import { faultsOf, initialValuesOf, valuesOfCopy, valuesOfDraft } from './formValues';
+import { faultsOf, initialValuesOf, valuesOfCopy, valuesOfDraft, whoFaults } from './formValues';
 
 const DISCARD = { title: 'Discard your changes?', yes: 'Discard', no: 'Keep editing' };
 
 /** What is edited is fixed when the editor opens: that is the state which the edit starts from. */
 function startFrom({ draft, copyOf, preset, ...given }, board, now) {
-  const task = draft ? draft.taskId && board.taskById(draft.taskId) : given.task;
-  const series = draft ? board.seriesById.get(draft.seriesId) : given.series;
+  // The board's are newer than those given, when the browser's Forward button reopens the editor.
+  const taskId = draft ? draft.taskId : given.task?.id;
+  const task = (taskId && board.taskById(taskId)) ?? given.task;
+  const series = board.seriesById.get(draft ? draft.seriesId : given.series?.id) ?? given.series;
   const subject = {
     task,
     series,
@@ -38,6 +41,7 @@ export function useEditorForm(params) {
   const now = () => new Date(account.profile.now()).toISOString();
   const [{ subject, initialValues }] = useState(() => startFrom(params, board.getState(), now()));
   const isFinished = useRef(false);
+  const isAsking = useRef(false);
 
   function leaveWithoutAsking(leave) {
     isFinished.current = true;
@@ -46,7 +50,10 @@ export function useEditorForm(params) {
 
   const form = useForm({
     initialValues,
-    validate: (values) => faultsOf(values, subject),
+    validate: (values) => ({
+      ...faultsOf(values, subject),
+      ...whoFaults(values, subject, board.getState().roster.facts.memberIds),
+    }),
     submit(values) {
       if (isFinished.current) return;
       const context = { actorId: account.userId, now: now(), team: board.getState().roster.facts };
@@ -59,16 +66,25 @@ export function useEditorForm(params) {
       };
       account.act(teamId, actions, { title: values.title.trim(), draft });
       if (actions.some(({ type }) => type.endsWith('.create')))
-        showToast(`Added: ${values.title.trim()}`);
-      leaveWithoutAsking(navigation.goBack);
+        showToast(`${subject.task ? 'Now repeats' : 'Added'}: ${values.title.trim()}`);
+      raiseTapShield();
+      // A new schedule may no longer have the date whose task lies behind the editor.
+      const isDateGone =
+        subject.series && subject.task && !board.getState().taskById(subject.task.id);
+      leaveWithoutAsking(isDateGone ? navigation.popToTop : navigation.goBack);
     },
   });
 
   const hasWork = form.dirty || Boolean(params.draft);
   useUnloadWarning(hasWork);
   usePreventRemove(true, async ({ data }) => {
-    const wouldLoseWork = !isFinished.current && hasWork;
-    if (wouldLoseWork && !(await confirmDanger(DISCARD))) return;
+    if (isAsking.current) return;
+    if (hasWork && !isFinished.current) {
+      isAsking.current = true;
+      const isDiscarded = await confirmDanger(DISCARD);
+      isAsking.current = false;
+      if (!isDiscarded) return;
+    }
     navigation.dispatch(data.action);
     offerAd(account, teamId);
   });

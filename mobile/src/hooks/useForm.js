@@ -1,5 +1,7 @@
 import { faultsIn } from '@shared-team-task/core';
 import { useFormik } from 'formik';
+import { use, useEffect } from 'react';
+import { TypedInSheet } from '../ui/sheets';
 
 /**
  * A Formik form that checks with one of core's schemas, or with `validate`. A refusal from `submit`
@@ -27,6 +29,9 @@ export function useForm({
       }
     },
   });
+
+  const tellSheet = use(TypedInSheet);
+  useEffect(() => tellSheet?.(form.dirty), [tellSheet, form.dirty]);
 
   // Nobody is told off before they have tried to save.
   const errors = form.submitCount > 0 ? form.errors : {};

@@ -1,9 +1,11 @@
+import { isUnclaimed } from '@shared-team-task/core';
 import { useMemo } from 'react';
 import { offerAd } from '../ads/offerAd';
 import DeclineModal from '../components/DeclineModal';
 import SnoozeModal from '../components/SnoozeModal';
 import { ask, confirmDanger } from '../ui/questions';
 import { openSheet } from '../ui/sheets';
+import { raiseTapShield } from '../ui/TapShield';
 import { showToast } from '../ui/toasts';
 import { deviceDate } from '../utils/teamZone';
 import { briefMomentWords } from '../utils/timeWords';
@@ -43,23 +45,36 @@ export function useTaskActions() {
         actions.map((action) => ({ ...action, taskId: task.id })),
         { title: task.title },
       );
-    const reopen = (task) => act(task, { type: 'task.reopen' });
+    // For the actions whose button goes, or moves, as it is tapped.
+    function settle(task, type) {
+      raiseTapShield();
+      act(task, { type });
+    }
+    // Finishing an unclaimed task also claimed it.
+    const release = {
+      type: 'task.edit',
+      baseUpdatedAt: null,
+      fields: { assigneeIds: [] },
+      was: { assigneeIds: [account.userId] },
+    };
+    const undo = (task) =>
+      act(task, { type: 'task.reopen' }, ...(isUnclaimed(task) ? [release] : []));
     const tick = (step) => ({ type: 'step.set', stepId: step.id, done: !step.doneAt });
 
     return {
-      accept: (task) => act(task, { type: 'task.accept' }),
-      reopen,
+      accept: (task) => settle(task, 'task.accept'),
+      reopen: (task) => settle(task, 'task.reopen'),
       toggleStep: (task, step) => act(task, tick(step)),
 
       // Under the Unclaimed filter the card leaves the list, so say where it went.
       claim(task) {
-        act(task, { type: 'task.claim' });
-        showToast(`On your Home: ${task.title}`);
+        settle(task, 'task.claim');
+        showToast(`Claiming “${task.title}”. It moves to Home.`);
       },
 
       done(task) {
-        act(task, { type: 'task.done' });
-        showToast(`Done: ${task.title}`, isOwner && { label: 'Undo', onPress: () => reopen(task) });
+        settle(task, 'task.done');
+        showToast(`Done: ${task.title}`, isOwner && { label: 'Undo', onPress: () => undo(task) });
         offerAd(account, teamId);
       },
 

@@ -9,7 +9,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useAccount } from '../hooks/useAccount';
 import { teamIn } from '../stores/profileStore';
 import SheetHost from '../ui/SheetHost';
-import { dropSheets, useSheets } from '../ui/sheets';
+import { dropScreenSheets, dropSheets, useSheets } from '../ui/sheets';
+import TapShield from '../ui/TapShield';
 import { colors } from '../ui/theme';
 import { goTo, useDestination } from './destination';
 import { Stack, STACK_OPTIONS } from './stacks';
@@ -94,11 +95,13 @@ export default function NavigationFrame({ children }) {
           theme={THEME}
           linking={LINKING}
           documentTitle={DOCUMENT_TITLE}
+          onStateChange={dropScreenSheets}
           onReady={() => setReady(true)}
         >
           <Stack.Navigator screenOptions={STACK_OPTIONS}>{children}</Stack.Navigator>
         </NavigationContainer>
       </View>
+      <TapShield />
       <SheetHost />
     </>
   );

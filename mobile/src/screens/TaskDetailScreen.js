@@ -55,8 +55,10 @@ export default function TaskDetailScreen({ navigation, route }) {
   const editable = offered?.edit && task;
 
   useLayoutEffect(() => {
-    navigation.setOptions({ headerRight: () => editable && <EditTaskButton task={editable} /> });
-  }, [navigation, editable]);
+    navigation.setOptions({
+      headerRight: () => editable && <EditTaskButton task={editable} series={series} />,
+    });
+  }, [navigation, editable, series]);
 
   if (!task && !error) return <Spinner />;
   if (!task) {

@@ -53,7 +53,7 @@ export default function TaskEditorScreen({ navigation, route }) {
         }
       />
       <TitleInput form={form} autoFocus={!task && !series} />
-      <WhoInput form={form} />
+      <WhoInput subject={subject} form={form} />
       {(series || !task?.recurrenceId) && <RepeatInput subject={subject} form={form} />}
       {hasDueTime(values, subject) && (
         <DueInput title={repeats(values) ? 'This task is due' : 'Due'} form={form} />

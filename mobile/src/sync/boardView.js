@@ -102,13 +102,31 @@ export function boardView(previous, overlay) {
   };
 }
 
+/** The second Ana to join is "Ana (2)". */
+function withDistinctNames(members) {
+  const counts = new Map();
+  const numbers = new Map();
+  for (const { userId, displayName } of [...members].sort(
+    (one, other) => Date.parse(one.joinedAt) - Date.parse(other.joinedAt),
+  )) {
+    counts.set(displayName, (counts.get(displayName) ?? 0) + 1);
+    numbers.set(userId, counts.get(displayName));
+  }
+  return members.map((member) => {
+    const number = numbers.get(member.userId);
+    return number > 1 ? { ...member, displayName: `${member.displayName} (${number})` } : member;
+  });
+}
+
 export function rosterView(roster) {
-  const names = new Map(roster.members.map((member) => [member.userId, member.displayName]));
+  const members = withDistinctNames(roster.members);
+  const names = new Map(members.map((member) => [member.userId, member.displayName]));
   const labels = new Map(
     [...roster.categories, ...roster.locations].map((label) => [label.id, label.name]),
   );
   return {
     ...roster,
+    members,
     nameOf: (userId) => names.get(userId) ?? FORMER_MEMBER,
     labelName: (id) => labels.get(id),
   };

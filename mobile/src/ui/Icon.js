@@ -1,10 +1,16 @@
 import { View } from 'react-native';
 import { colors } from './theme';
 
-/** Decoration: the words beside an icon, or its button's label, say what it means. */
-export default function Icon({ icon: Glyph, size = 20, color = colors.muted, ...glyphProps }) {
+/** Without a `label` it is decoration: the words beside an icon, or its button's label, say what it means. */
+export default function Icon({
+  icon: Glyph,
+  label,
+  size = 20,
+  color = colors.muted,
+  ...glyphProps
+}) {
   return (
-    <View aria-hidden>
+    <View {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
       <Glyph size={size} color={color} {...glyphProps} />
     </View>
   );

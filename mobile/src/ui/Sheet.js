@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icons } from './icons';
 import IconButton from './IconButton';
-import { finishSheet } from './sheets';
+import { finishSheet, TypedInSheet } from './sheets';
 import { colors, radius, size, space } from './theme';
 
 const SLIDE_MS = 180;
@@ -14,6 +14,7 @@ const HAS_OWN_WINDOW = Platform.OS === 'web';
 
 export default function Sheet({ sheet }) {
   const [closing, setClosing] = useState(null);
+  const [hasTypedText, setTypedText] = useState(false);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const { Content, props, isFullScreen } = sheet;
@@ -30,7 +31,7 @@ export default function Sheet({ sheet }) {
         isVisible={!closing}
         coverScreen={HAS_OWN_WINDOW}
         aria-label={props.title ?? 'Dialog'}
-        onBackdropPress={handleDismiss}
+        onBackdropPress={hasTypedText ? Keyboard.dismiss : handleDismiss}
         onBackButtonPress={handleDismiss}
         onModalHide={() => finishSheet(sheet, closing?.result)}
         animationInTiming={SLIDE_MS}
@@ -50,7 +51,9 @@ export default function Sheet({ sheet }) {
               isFullScreen && [styles.full, { paddingTop: insets.top }],
             ]}
           >
-            <Content {...props} close={close} />
+            <TypedInSheet value={setTypedText}>
+              <Content {...props} close={close} />
+            </TypedInSheet>
             {!isFullScreen && (
               <IconButton
                 icon={Icons.X}
