@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -6,6 +7,29 @@ const forbidImports = (files, group, message) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
+
+// Each of the app's folders imports only from those before it.
+const APP_LAYERS = [
+  'config',
+  'utils',
+  'ui',
+  'stores',
+  'sync',
+  'services',
+  'hooks',
+  'ads',
+  'notifications',
+  'components',
+  'editor',
+  'screens',
+  'navigation',
+];
+
+const layerZones = APP_LAYERS.slice(0, -1).map((layer, index) => ({
+  target: layer,
+  from: APP_LAYERS.slice(index + 1),
+  message: 'See APP_LAYERS in eslint.config.js.',
+}));
 
 const NOT_IN_HERMES = [
   'toSorted',
@@ -45,6 +69,15 @@ export default defineConfig([
   {
     files: ['{core,mobile}/src/**'],
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
+    files: ['mobile/src/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: fileURLToPath(new URL('mobile/src', import.meta.url)), zones: layerZones },
+      ],
+    },
   },
   forbidImports(
     ['core/src/**'],

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
-import { openJoinLink } from './src/navigation/destination';
+import { openJoinLink } from './src/hooks/useDestination';
 import SessionNavigator from './src/navigation/SessionNavigator';
 import { onLink } from './src/services/joinLinks';
 import { colors, shadow, size } from './src/ui/theme';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isUnclaimed } from '@shared-team-task/core';
-import { useTaskActions } from '../hooks/useTaskActions';
+import { useTaskActions } from './useTaskActions';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
 

@@ -1,6 +1,6 @@
 import { requestSchemas } from '@shared-team-task/core';
 import { useAccount, useProfile } from '../hooks/useAccount';
-import { chooseTeam } from '../navigation/chooseTeam';
+import { chooseTeam } from './chooseTeam';
 import { teamIn } from '../stores/profileStore';
 import Card from '../ui/Card';
 import Disc from '../ui/Disc';

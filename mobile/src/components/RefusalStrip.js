@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useProfile } from '../hooks/useAccount';
-import { goTo } from '../navigation/destination';
+import { goTo } from '../hooks/useDestination';
 import { teamIn } from '../stores/profileStore';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTaskActions } from '../hooks/useTaskActions';
+import { useTaskActions } from './useTaskActions';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
 

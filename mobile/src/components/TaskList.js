@@ -3,7 +3,7 @@ import { assignmentOf, isOverdue, offeredActions, stateAt } from '@shared-team-t
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { useAccount } from '../hooks/useAccount';
-import { useTaskActions } from '../hooks/useTaskActions';
+import { useTaskActions } from './useTaskActions';
 import { useRoster } from '../hooks/useTeam';
 import { colors, size, space } from '../ui/theme';
 import Words from '../ui/Words';

@@ -10,6 +10,7 @@ import {
   taskFieldsSchema,
   TEMPLATE_DEFAULTS,
 } from '@shared-team-task/core';
+import { typedKeys } from '../utils/drafts';
 import { atDeviceTime, deviceDate, deviceTime } from '../utils/teamZone';
 
 const BLANK = {
@@ -56,12 +57,9 @@ export function valuesOfCopy(task, { now, memberIds }) {
 }
 
 /** What was changed in a refused draft, on top of the subject as it is now. */
-export function valuesOfDraft({ initial, values }, subject) {
-  if (!subject.task && !subject.series) return values;
-  const typed = Object.keys(values).filter(
-    (key) => JSON.stringify(values[key]) !== JSON.stringify(initial[key]),
-  );
-  return { ...initialValuesOf(subject), ...pick(values, typed) };
+export function valuesOfDraft(draft, subject) {
+  if (!subject.task && !subject.series) return draft.values;
+  return { ...initialValuesOf(subject), ...pick(draft.values, typedKeys(draft)) };
 }
 
 const templateFields = (values) => ({

@@ -11,7 +11,7 @@ import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
 import { colors, space } from '../ui/theme';
 import Words from '../ui/Words';
-import { chooseTeam } from './chooseTeam';
+import { chooseTeam } from '../components/chooseTeam';
 import Header from './Header';
 
 function greetingAt(now) {

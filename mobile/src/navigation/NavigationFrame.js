@@ -12,7 +12,7 @@ import SheetHost from '../ui/SheetHost';
 import { dropScreenSheets, dropSheets, useSheets } from '../ui/sheets';
 import TapShield from '../ui/TapShield';
 import { colors } from '../ui/theme';
-import { goTo, useDestination } from './destination';
+import { goTo, useDestination } from '../hooks/useDestination';
 import { Stack, STACK_OPTIONS } from './stacks';
 
 const THEME = {

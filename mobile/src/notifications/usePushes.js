@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
-import { goTo } from '../navigation/destination';
+import { goTo } from '../hooks/useDestination';
 import { savePushToken } from '../services/accountRequests';
 import { session } from '../services/session';
 import { pushChannel } from './pushChannel';

@@ -5,7 +5,7 @@ import { useAccount, useProfile } from '../hooks/useAccount';
 import { useInbox } from '../hooks/useInbox';
 import { useRequest } from '../hooks/useRequest';
 import { useTime } from '../hooks/useTime';
-import { goTo } from '../navigation/destination';
+import { goTo } from '../hooks/useDestination';
 import { markRead } from '../services/accountRequests';
 import Button from '../ui/Button';
 import Card from '../ui/Card';

@@ -4,7 +4,7 @@ import WelcomeCard from '../components/WelcomeCard';
 import { useAccount } from '../hooks/useAccount';
 import { useForm } from '../hooks/useForm';
 import { useServerData } from '../hooks/useServerData';
-import { goTo } from '../navigation/destination';
+import { goTo } from '../hooks/useDestination';
 import { joinAsNewPerson, joinTeam, previewInvite } from '../services/accountRequests';
 import { device } from '../services/device';
 import Button from '../ui/Button';

@@ -11,7 +11,7 @@ import TaskHeading from '../components/TaskHeading';
 import TaskHistory from '../components/TaskHistory';
 import { useAccount } from '../hooks/useAccount';
 import { useServerData } from '../hooks/useServerData';
-import { useTaskActions } from '../hooks/useTaskActions';
+import { useTaskActions } from '../components/useTaskActions';
 import { useBoard, useRoster, useTeamRequests } from '../hooks/useTeam';
 import { useTime } from '../hooks/useTime';
 import { subjectOf } from '../stores/queueStore';

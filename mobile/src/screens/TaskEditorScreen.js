@@ -8,7 +8,7 @@ import StepsInput from '../editor/StepsInput';
 import TitleInput from '../editor/TitleInput';
 import { useEditorForm } from '../editor/useEditorForm';
 import WhoInput from '../editor/WhoInput';
-import { useTaskActions } from '../hooks/useTaskActions';
+import { useTaskActions } from '../components/useTaskActions';
 import Button from '../ui/Button';
 import Choices from '../ui/Choices';
 import { Icons } from '../ui/icons';

@@ -1,4 +1,4 @@
-import { createSessionStore } from '../stores/sessionStore';
+import { createSessionStore } from '../sync/sessionStore';
 import { device } from './device';
 
 export const session = createSessionStore(device);

@@ -1,8 +1,8 @@
 import { teamFacts } from '@shared-team-task/core';
 import { createStore } from 'zustand/vanilla';
-import { boardView, NO_SERIES, rosterView, withQueue } from '../sync/boardView.js';
-import { emptyConfirmed, withChanges } from '../sync/confirmedState.js';
-import { createTeamCache } from '../sync/teamCache.js';
+import { boardView, NO_SERIES, rosterView, withQueue } from './boardView.js';
+import { emptyConfirmed, withChanges } from './confirmedState.js';
+import { createTeamCache } from './teamCache.js';
 import { teamZone } from '../utils/teamZone.js';
 
 // Long enough to keep saving out of the frame that shows the change.

@@ -1,5 +1,6 @@
 import { pick } from '@shared-team-task/core';
 import { createStore } from 'zustand/vanilla';
+import { typedKeys } from '../utils/drafts.js';
 import { subjectOf } from './queueStore.js';
 
 const PREFIX = 'refused/';
@@ -7,11 +8,7 @@ const PREFIX = 'refused/';
 /** The later draft, with what was typed only in the earlier one. */
 function mergedDraft(earlier, later) {
   if (!earlier || !later) return earlier ?? later;
-  const isTyped = ({ initial, values }, key) =>
-    JSON.stringify(values[key]) !== JSON.stringify(initial[key]);
-  const keys = Object.keys(earlier.values).filter(
-    (key) => isTyped(earlier, key) && !isTyped(later, key),
-  );
+  const keys = typedKeys(earlier).filter((key) => !typedKeys(later).includes(key));
   return {
     ...later,
     initial: { ...later.initial, ...pick(earlier.initial, keys) },

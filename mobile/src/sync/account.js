@@ -9,7 +9,7 @@ import { accountStorage } from './accountStorage.js';
 import { createConnection } from './connection.js';
 import { startFeed } from './feed.js';
 import { startSender } from './sender.js';
-import { CACHE_PREFIX } from './teamCache.js';
+import { CACHE_PREFIX } from '../stores/teamCache.js';
 
 export async function openAccount({ userId, token }, { api, device, onUnauthenticated }) {
   const storage = accountStorage(device.storage, userId);

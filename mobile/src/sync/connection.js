@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { offlineError } from '../services/api.js';
+import { offlineError } from './api.js';
 
 /**
  * One account's `request`, and the `network` store in which it notes whether the server answers. Once

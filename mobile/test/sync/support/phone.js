@@ -1,4 +1,4 @@
-import { createSessionStore } from '../../../src/stores/sessionStore.js';
+import { createSessionStore } from '../../../src/sync/sessionStore.js';
 import { createDisk } from './disk.js';
 
 /**

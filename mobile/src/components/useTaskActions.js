@@ -1,16 +1,16 @@
 import { isUnclaimed } from '@shared-team-task/core';
 import { useMemo } from 'react';
 import { offerAd } from '../ads/offerAd';
-import DeclineModal from '../components/DeclineModal';
-import SnoozeModal from '../components/SnoozeModal';
+import DeclineModal from './DeclineModal';
+import SnoozeModal from './SnoozeModal';
 import { ask, confirmDanger } from '../ui/questions';
 import { openSheet } from '../ui/sheets';
 import { raiseTapShield } from '../ui/TapShield';
 import { showToast } from '../ui/toasts';
 import { deviceDate } from '../utils/teamZone';
 import { briefMomentWords } from '../utils/timeWords';
-import { useAccount } from './useAccount';
-import { useIsOwner, useTeamId } from './useTeam';
+import { useAccount } from '../hooks/useAccount';
+import { useIsOwner, useTeamId } from '../hooks/useTeam';
 
 const CLAIM_AND_TICK = {
   title: 'Nobody has this task yet',

@@ -1,6 +1,6 @@
-import TeamSwitcherModal from '../components/TeamSwitcherModal';
+import TeamSwitcherModal from './TeamSwitcherModal';
 import { openSheet } from '../ui/sheets';
-import { goTo } from './destination';
+import { goTo } from '../hooks/useDestination';
 
 export async function chooseTeam() {
   const destination = await openSheet(TeamSwitcherModal);

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { createApi } from '../services/api.js';
-import { openAccount } from '../sync/account.js';
-import { backoffMs, sleep } from '../sync/sleeper.js';
+import { createApi } from './api.js';
+import { openAccount } from './account.js';
+import { backoffMs, sleep } from './sleeper.js';
 
 /**
  * The one state that decides what the app shows: starting, signed out (`account` null) or signed in.
