@@ -3,7 +3,7 @@ import { create } from 'axios';
 const TIMEOUT_MS = 15_000;
 
 /** `code` is the server's, or "offline" when no answer of the server's arrived. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ code, message, fields }, response) {
     super(message);
     this.code = code;
