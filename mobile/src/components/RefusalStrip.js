@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useProfile } from '../hooks/useAccount';
@@ -7,6 +8,7 @@ import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
 import Notice from '../ui/Notice';
 import { space } from '../ui/theme';
+import { hideToast } from '../ui/toasts';
 import Words from '../ui/Words';
 import { actionWords } from '../utils/taskWords';
 
@@ -16,6 +18,10 @@ export default function RefusalStrip() {
   const notices = useStore(refusals, (state) => state.notices);
   const [notice] = notices;
   const isOwner = useProfile((profile) => teamIn(profile, notice?.teamId)?.role === 'owner');
+  // The toast of the tap would say the opposite.
+  useEffect(() => {
+    if (notice) hideToast();
+  }, [notice]);
   if (!notice) return null;
 
   const { teamId, type, title, message, draft, reason } = notice;

@@ -1,5 +1,4 @@
-import ConnectionStrip from '../components/ConnectionStrip';
-import RefusalStrip from '../components/RefusalStrip';
+import Strips from '../components/Strips';
 import { useAccount, useProfile } from '../hooks/useAccount';
 import { useDeviceSignals } from '../hooks/useDeviceSignals';
 import { useLostTeamNotice } from '../hooks/useLostTeamNotice';
@@ -24,8 +23,7 @@ export default function SignedInNavigator() {
 
   return (
     <BoardContext value={teamId && account.boardOf(teamId)}>
-      <ConnectionStrip />
-      <RefusalStrip />
+      <Strips />
       <NavigationFrame key={`${stage} ${teamId}`}>{SCREEN_SETS[stage]}</NavigationFrame>
     </BoardContext>
   );

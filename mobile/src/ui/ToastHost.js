@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import Button from './Button';
 import { colors, radius, size, space } from './theme';
+import { useStripsHeight } from './toasts';
 import Words from './Words';
 
 function PlainToast({ isVisible, text1, props: { action, isError }, hide }) {
+  const marginTop = useStripsHeight();
   useEffect(() => {
     // iOS has no live regions.
     if (isVisible && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text1);
@@ -18,7 +20,7 @@ function PlainToast({ isVisible, text1, props: { action, isError }, hide }) {
     action.onPress();
   };
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { marginTop }]}>
       <View role="status" aria-live="polite" style={[styles.toast, isError && styles.error]}>
         <Words numberOfLines={isError ? undefined : 2} style={styles.text}>
           {text1}

@@ -1,4 +1,10 @@
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+
+/** The height of the strips at the top of the app, which a toast must not cover. */
+export const useStripsHeight = create(() => 0);
+
+export const hideToast = () => Toast.hide();
 
 /** `action` is an optional { label, onPress }. */
 export const showToast = (text, action) =>
