@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTeam } from '../server/test/support/api-client.js';
+import { createTeam, mailedCode } from '../server/test/support/api-client.js';
+import { makeOwner } from '../server/test/support/cafe.js';
 import { startWorld } from './support/phones.js';
+
+const storedDrafts = (phone) =>
+  phone.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/refused/')));
 
 test('the editor keeps what was typed, and saves every field', async (t) => {
   const { server, phoneOf } = await startWorld(t);
@@ -13,11 +17,11 @@ test('the editor keeps what was typed, and saves every field', async (t) => {
   await phone.press('New task');
   await phone.enter('Title', ' Count <b>cups</b>\r\n');
 
-  await t.test('a reload and Back both ask first', async () => {
+  await t.test('the draft outlives the app, and Back asks first', async () => {
     await phone.field('Title').press('Enter');
-    const asked = phone.waitForEvent('dialog');
-    await phone.evaluate(() => void setTimeout(() => location.reload()));
-    await (await asked).dismiss();
+    await phone.reload();
+    await phone.see('Not saved · New task: “Count <b>cups</b>”');
+    await phone.press('Reopen draft');
     await phone.press('Back');
     await phone.press('Keep editing');
   });
@@ -43,6 +47,7 @@ test('the editor keeps what was typed, and saves every field', async (t) => {
   await phone.press('Save');
   await phone.see('Created by me, open');
   await phone.allSent();
+  assert.deepEqual(await storedDrafts(phone), []);
 
   const [task] = (await mara.load()).tasks;
   assert.deepEqual(
@@ -57,4 +62,34 @@ test('the editor keeps what was typed, and saves every field', async (t) => {
     task.assignments.map(({ userId }) => userId),
     [people.at(-1).id],
   );
+});
+
+test('what was typed outlives an ended session, and the end of a membership', async (t) => {
+  const { server, phoneOf } = await startWorld(t);
+  const [mara, omar] = await createTeam(server, ['Mara', 'Omar']);
+  await makeOwner(mara, omar);
+  await mara.createTask({ title: 'Mop', assigneeIds: [mara.id] });
+  const phone = await phoneOf(mara);
+  await phone.openCard('Mop');
+  await phone.locator(':focus', { hasText: /^Task$/ }).waitFor();
+  await phone.press('Edit');
+  await phone.enter('Title', 'Mop the cellar');
+  await phone.openCard('Category, location and notes');
+  await phone.enter('Notes', 'With hot water');
+
+  await mara.post('/auth/sign-out');
+  await omar.createTask({ title: 'Bins' });
+  await phone.enter('Email', mara.email);
+  await phone.press('Send code');
+  await phone.field('Code').waitFor();
+  await phone.enter('Code', mailedCode(server, mara.email));
+  await phone.press('Sign in');
+  await phone.press('Reopen draft');
+  assert.equal(await phone.field('Title').inputValue(), 'Mop the cellar');
+
+  await omar.delete(`${omar.path}/members/${mara.id}`);
+  await phone.see('Not saved · Edit: “Mop the cellar”');
+  await phone.see('You wrote: With hot water');
+  await phone.press('OK');
+  assert.deepEqual(await storedDrafts(phone), []);
 });

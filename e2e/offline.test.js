@@ -33,9 +33,6 @@ async function holdNext(page, url) {
 const isStored = (page, part) =>
   page.waitForFunction((text) => Object.keys(localStorage).some((key) => key.includes(text)), part);
 
-const queueEmptied = (page) =>
-  page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/queue/')));
-
 const statusesOn = async (person) =>
   (await person.load()).tasks.map(({ title, status }) => `${title}: ${status}`).sort();
 
@@ -148,7 +145,7 @@ test('a 401 returns to sign-in and keeps the queue; signing out warns, and wipes
   await phone.field('Code').waitFor();
   await phone.enter('Code', mailedCode(server, ana.email));
   await phone.press('Sign in');
-  await queueEmptied(phone);
+  await phone.allSent();
 
   await phone.goOffline();
   await phone.press('Done: Bins');
@@ -200,10 +197,13 @@ test('two tabs that cannot reach the server keep each other’s changes', async 
   await phone.press('Done: Bins');
   await phone.see(OFFLINE);
   await otherTab.close();
+  await phone.openTab('Settings');
+  await phone.press('Sign out');
+  await phone.see('2 changes have not been sent yet, and would be lost.');
   await phone.reload();
   await phone.see('2 unsent');
   await phone.context().unrouteAll();
-  await queueEmptied(phone);
+  await phone.allSent();
   assert.deepEqual(await statusesOn(mara), ['Bins: done', 'Mop: done']);
 });
 

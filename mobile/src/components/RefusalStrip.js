@@ -12,7 +12,7 @@ import { hideToast } from '../ui/toasts';
 import Words from '../ui/Words';
 import { actionWords } from '../utils/taskWords';
 
-/** Says which change the server refused, and why. It stays until answered: the phone may be in a pocket. */
+/** Says which change was not saved, and why. It stays until answered: the phone may be in a pocket. */
 export default function RefusalStrip() {
   const { refusals } = useAccount();
   const notices = useStore(refusals, (state) => state.notices);

@@ -56,7 +56,14 @@ export function valuesOfCopy(task, { now, memberIds }) {
   });
 }
 
-/** What was changed in a refused draft, on top of the subject as it is now. */
+export const draftOf = (subject, values) => ({
+  values,
+  initial: initialValuesOf(subject),
+  taskId: subject.task?.id,
+  seriesId: subject.series?.id,
+});
+
+/** What was changed in a draft, on top of the subject as it is now. */
 export function valuesOfDraft(draft, subject) {
   if (!subject.task && !subject.series) return draft.values;
   return { ...initialValuesOf(subject), ...pick(draft.values, typedKeys(draft)) };

@@ -1,16 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { offerAd } from '../ads/offerAd';
 import { useAccount } from '../hooks/useAccount';
 import { useForm } from '../hooks/useForm';
 import { useBoardStore, useTeamId } from '../hooks/useTeam';
-import { useUnloadWarning } from '../hooks/useUnloadWarning';
 import { device } from '../services/device';
 import { confirmDanger } from '../ui/questions';
 import { raiseTapShield } from '../ui/TapShield';
 import { showToast } from '../ui/toasts';
 import { editorActions } from './editorActions';
-import { faultsOf, initialValuesOf, valuesOfCopy, valuesOfDraft, whoFaults } from './formValues';
+import {
+  draftOf,
+  faultsOf,
+  initialValuesOf,
+  valuesOfCopy,
+  valuesOfDraft,
+  whoFaults,
+} from './formValues';
+import { useKeptDraft } from './useKeptDraft';
 
 const DISCARD = { title: 'Discard your changes?', yes: 'Discard', no: 'Keep editing' };
 
@@ -58,13 +65,7 @@ export function useEditorForm(params) {
       if (isFinished.current) return;
       const context = { actorId: account.userId, now: now(), team: board.getState().roster.facts };
       const actions = editorActions(subject, values, { context, newId: device.randomId() });
-      const draft = {
-        values,
-        initial: initialValuesOf(subject),
-        taskId: subject.task?.id,
-        seriesId: subject.series?.id,
-      };
-      account.act(teamId, actions, { title: values.title.trim(), draft });
+      account.act(teamId, actions, { title: values.title.trim(), draft: draftOf(subject, values) });
       if (actions.some(({ type }) => type.endsWith('.create')))
         showToast(`${subject.task ? 'Now repeats' : 'Added'}: ${values.title.trim()}`);
       raiseTapShield();
@@ -76,7 +77,12 @@ export function useEditorForm(params) {
   });
 
   const hasWork = form.dirty || Boolean(params.draft);
-  useUnloadWarning(hasWork);
+  const forgetDraft = useKeptDraft(
+    useMemo(
+      () => (hasWork ? draftOf(subject, form.values) : null),
+      [hasWork, subject, form.values],
+    ),
+  );
   usePreventRemove(true, async ({ data }) => {
     if (isAsking.current) return;
     if (hasWork && !isFinished.current) {
@@ -85,6 +91,7 @@ export function useEditorForm(params) {
       isAsking.current = false;
       if (!isDiscarded) return;
     }
+    forgetDraft();
     navigation.dispatch(data.action);
     offerAd(account, teamId);
   });

@@ -2,15 +2,17 @@ import IconButton from '../ui/IconButton';
 import { Icons } from '../ui/icons';
 import Words from '../ui/Words';
 import Header from './Header';
+import { useArrivalFocus } from './useArrivalFocus';
 
 export default function TitleHeader({ navigation, options, back }) {
+  const arrivalFocus = useArrivalFocus();
   if (!back) return null;
   return (
     <Header
       left={<IconButton icon={Icons.ArrowLeft} label="Back" onPress={() => navigation.goBack()} />}
       right={options.headerRight?.()}
     >
-      <Words kind="headline" role="heading" isCentered numberOfLines={2}>
+      <Words kind="headline" role="heading" isCentered numberOfLines={2} {...arrivalFocus}>
         {options.title}
       </Words>
     </Header>

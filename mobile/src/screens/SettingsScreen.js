@@ -18,7 +18,9 @@ import Section from '../ui/Section';
 import { openSheet } from '../ui/sheets';
 import { counted } from '../utils/taskWords';
 
-function signOutWarning({ queue, profile }) {
+async function signOutWarning({ queue, profile }) {
+  // Another window's unsent changes would be wiped too.
+  await queue.load();
   const unsent = queue.getState().unsent.length;
   return [
     unsent > 0 &&
@@ -35,8 +37,8 @@ export default function SettingsScreen({ navigation }) {
   const team = useProfile((profile) => teamIn(profile, profile.teamId));
   const { busy, run, runIfConfirmed } = useRequest();
 
-  function handleSignOut() {
-    const text = signOutWarning(account);
+  async function handleSignOut() {
+    const text = await signOutWarning(account);
     if (!text) return run('signOut', session.signOut);
     return runIfConfirmed('signOut', session.signOut, {
       title: 'Sign out?',

@@ -16,10 +16,21 @@ function mergedDraft(earlier, later) {
   };
 }
 
-/** The actions that the server refused, one notice per task, kept until the person has seen it. */
+const unsavedDraftNotice = (draft) => ({
+  title: draft.values.title.trim() || 'No title',
+  type: draft.taskId || draft.seriesId ? 'task.edit' : 'task.create',
+  message: 'The editor closed before you saved.',
+  draft,
+});
+
+/** What did not reach the team, one notice per task, kept until the person has seen it. */
 export function createRefusalStore({ storage }) {
   const store = createStore(() => ({ notices: [] }));
   const without = (name) => store.getState().notices.filter((notice) => notice.name !== name);
+  const show = (notice) => store.setState({ notices: [...without(notice.name), notice] });
+  // On a full device a notice is still shown, for as long as the app is open.
+  const save = (notice) => storage.write([[notice.name, notice]]).catch(() => {});
+  const erase = ({ name }) => storage.remove([name]).catch(() => {});
 
   return Object.assign(store, {
     load: async () => store.setState({ notices: await storage.readAll(PREFIX) }),
@@ -40,14 +51,26 @@ export function createRefusalStore({ storage }) {
         draft: mergedDraft(earlier?.draft, entry.draft),
         reason: entry.action.reason ?? earlier?.reason,
       };
-      store.setState({ notices: [...without(name), notice] });
-      // On a full device the notice is still shown, for as long as the app is open.
-      await storage.write([[name, notice]]).catch(() => {});
+      show(notice);
+      await save(notice);
     },
 
-    dismiss({ name }) {
-      store.setState({ notices: without(name) });
-      storage.remove([name]).catch(() => {});
+    dismiss(notice) {
+      store.setState({ notices: without(notice.name) });
+      erase(notice);
+    },
+
+    /** Holds an open editor's draft as a notice that is stored, but unseen until `show` or the next start. */
+    draftSlot(id, teamId) {
+      let notice = null;
+      return {
+        keep(draft) {
+          if (notice && !draft) erase(notice);
+          notice = draft && { name: PREFIX + id, teamId, ...unsavedDraftNotice(draft) };
+          if (notice) save(notice);
+        },
+        show: () => notice && show(notice),
+      };
     },
   });
 }

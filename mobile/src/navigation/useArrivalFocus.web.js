@@ -1,0 +1,11 @@
+import { useEffect, useRef } from 'react';
+
+/** Props for a new screen's title, which takes the focus so that a screen reader names the screen. */
+export function useArrivalFocus() {
+  const ref = useRef(null);
+  useEffect(() => {
+    const hasFieldTakenIt = document.activeElement.matches('input, textarea');
+    if (!hasFieldTakenIt) ref.current?.focus({ preventScroll: true });
+  }, []);
+  return { ref, tabIndex: -1 };
+}
