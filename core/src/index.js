@@ -34,9 +34,10 @@ export {
   holderIdsOf,
   isHeldBy,
   isListed,
+  isSkippable,
   isUnclaimed,
   stateAt,
 } from './tasks/task.js';
-export { teamFacts } from './team.js';
+export { memberNamer, teamFacts } from './team.js';
 export { allTasksLists, homeLists, isOverdue, taskFilter, UNCLAIMED } from './views/lists.js';
 export { byDueTime, byLatestDone, resorted } from './views/order.js';

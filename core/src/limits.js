@@ -27,5 +27,4 @@ export const LIMITS = {
 
 export const PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 export const DUE_SOON_MINUTES = [15, 30, 60];
-export const FORMER_MEMBER = 'Former member';
 export const APP_SCHEME = 'sharedteamtask';

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { addToTeam, signIn } from './support/api-client.js';
 import { cafeFor, inboxOf, makeOwner, registerPhones, secondTeamOf } from './support/cafe.js';
 
 const unreadOf = async (person) => (await person.get('/me')).unreadCount;
@@ -136,4 +137,24 @@ test('the inbox spans teams, pages newest first, and is marked read by its owner
   assert.equal(await unreadOf(ana), 51);
   await ana.post('/inbox/read');
   assert.equal(await unreadOf(ana), 0);
+});
+
+test('people of one name are told apart in the inbox and the history', async (t) => {
+  const { server, mara, ana } = await cafeFor(t);
+  server.clock.advance(1000);
+  const namesake = await addToTeam(
+    mara,
+    await signIn(server, 'Ana', { email: 'ana2@example.com' }),
+  );
+  const assigneeIds = [ana.id, namesake.id];
+  const { id: taskId } = await mara.createTask({ title: 'Mop', assigneeIds });
+  await namesake.act('task.accept', { taskId });
+  await ana.act('task.done', { taskId });
+
+  const textsOf = (events) => events.slice(0, 2).map(({ text }) => text);
+  assert.deepEqual(textsOf(await inboxOf(mara)), ['Ana finished “Mop”', 'Ana (2) accepted “Mop”']);
+  assert.deepEqual(textsOf((await mara.get(`${mara.path}/tasks/${taskId}`)).history), [
+    'Ana finished this',
+    'Ana (2) accepted this',
+  ]);
 });

@@ -9,6 +9,7 @@ import {
   assignmentOf,
   fieldsOfTask,
   holderIdsOf,
+  isSkippable,
   isUnclaimed,
   newTask,
   withFields,
@@ -118,7 +119,7 @@ const HANDLERS = {
   },
 
   'task.delete'(task, _action, context) {
-    const type = task.recurrenceId && task.status === 'open' ? 'skipped' : 'deleted';
+    const type = isSkippable(task) ? 'skipped' : 'deleted';
     return {
       task: { ...task, status: 'deleted', updatedAt: laterStamp(task.updatedAt, context.now) },
       events: [eventAbout(task, type, context, { to: holderIdsOf(task) })],

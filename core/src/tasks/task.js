@@ -9,6 +9,9 @@ export const isListed = (task) => task.status === 'open' || task.status === 'don
 
 export const isUnclaimed = (task) => task.assignMode === 'open';
 
+/** Whether deleting the task skips one date of its series. */
+export const isSkippable = (task) => Boolean(task.recurrenceId) && task.status === 'open';
+
 export const assignmentOf = (task, userId) =>
   task.assignments.find((assignment) => assignment.userId === userId);
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isUnclaimed } from '@shared-team-task/core';
+import { isSkippable, isUnclaimed } from '@shared-team-task/core';
 import { useTaskActions } from './useTaskActions';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
@@ -25,7 +25,7 @@ export default function OwnerTaskButtons({ task }) {
         onPress={() => navigation.navigate('TaskEditor', { copyOf: task })}
       />
       <Button
-        label={task.recurrenceId && task.status === 'open' ? 'Skip this one' : 'Delete'}
+        label={isSkippable(task) ? 'Skip this one' : 'Delete'}
         kind="dangerLink"
         onPress={handleDelete}
       />

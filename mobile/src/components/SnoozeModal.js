@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS } from '@shared-team-task/core';
+import { HOUR_MS } from '@shared-team-task/core';
 import { useState } from 'react';
 import { useAccount } from '../hooks/useAccount';
 import { useTime } from '../hooks/useTime';
@@ -13,7 +13,7 @@ import Section from '../ui/Section';
 import SheetBody from '../ui/SheetBody';
 import { colors } from '../ui/theme';
 import { atDeviceTime, deviceDate, deviceTime } from '../utils/teamZone';
-import { briefMomentWords, timeOfDayWords } from '../utils/timeWords';
+import { briefMomentWords, tomorrowMorning } from '../utils/timeWords';
 import Fact from './Fact';
 
 export default function SnoozeModal({ dueAt, close }) {
@@ -26,13 +26,11 @@ export default function SnoozeModal({ dueAt, close }) {
   }));
   const isPastDue = (until) => dueAt !== null && until > dueAt;
 
+  const tomorrow = tomorrowMorning(today);
   const presets = [
     { title: '1 hour', until: inHours(1) },
     { title: '3 hours', until: inHours(3) },
-    {
-      title: `Tomorrow ${timeOfDayWords('09:00')}`,
-      until: atDeviceTime(addDays(today, 1), '09:00').toISOString(),
-    },
+    { title: tomorrow.label, until: atDeviceTime(tomorrow.date, tomorrow.time).toISOString() },
   ];
   const customUntil =
     custom.date && custom.time && atDeviceTime(custom.date, custom.time).toISOString();

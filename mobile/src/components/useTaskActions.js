@@ -1,4 +1,4 @@
-import { isUnclaimed } from '@shared-team-task/core';
+import { isSkippable, isUnclaimed } from '@shared-team-task/core';
 import { useMemo } from 'react';
 import { offerAd } from '../ads/offerAd';
 import DeclineModal from './DeclineModal';
@@ -21,8 +21,9 @@ const CLAIM_AND_TICK = {
   ],
 };
 
-function deleteQuestion({ title, recurrenceId, status }) {
-  return recurrenceId && status === 'open'
+function deleteQuestion(task) {
+  const { title } = task;
+  return isSkippable(task)
     ? {
         title: `Skip “${title}” this once?`,
         text: 'The other days stay as they are.',

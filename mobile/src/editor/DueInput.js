@@ -9,7 +9,7 @@ import Section from '../ui/Section';
 import { colors } from '../ui/theme';
 import Words from '../ui/Words';
 import { deviceTime } from '../utils/teamZone';
-import { timeOfDayWords } from '../utils/timeWords';
+import { timeOfDayWords, tomorrowMorning } from '../utils/timeWords';
 import { dueValues, taskFields } from './formValues';
 
 const END_OF_WORK = '17:00';
@@ -20,10 +20,11 @@ function quickTimes({ now, today }) {
   const laterToday = [END_OF_WORK, '21:00'].find(
     (time) => soon.dueDate === today && time > soon.dueTime,
   );
+  const tomorrow = tomorrowMorning(today);
   return [
     { label: 'In 1 h', value: `${soon.dueDate} ${soon.dueTime}` },
     laterToday && { label: `Today ${timeOfDayWords(laterToday)}`, value: `${today} ${laterToday}` },
-    { label: `Tomorrow ${timeOfDayWords('09:00')}`, value: `${addDays(today, 1)} 09:00` },
+    { label: tomorrow.label, value: `${tomorrow.date} ${tomorrow.time}` },
   ].filter(Boolean);
 }
 

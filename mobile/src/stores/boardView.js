@@ -2,8 +2,8 @@
 import {
   applyAction,
   byDueTime,
-  FORMER_MEMBER,
   isListed,
+  memberNamer,
   occurrenceTask,
   resorted,
   seriesIdOf,
@@ -102,32 +102,15 @@ export function boardView(previous, overlay) {
   };
 }
 
-/** The second Ana to join is "Ana (2)". */
-function withDistinctNames(members) {
-  const counts = new Map();
-  const numbers = new Map();
-  for (const { userId, displayName } of [...members].sort(
-    (one, other) => Date.parse(one.joinedAt) - Date.parse(other.joinedAt),
-  )) {
-    counts.set(displayName, (counts.get(displayName) ?? 0) + 1);
-    numbers.set(userId, counts.get(displayName));
-  }
-  return members.map((member) => {
-    const number = numbers.get(member.userId);
-    return number > 1 ? { ...member, displayName: `${member.displayName} (${number})` } : member;
-  });
-}
-
 export function rosterView(roster) {
-  const members = withDistinctNames(roster.members);
-  const names = new Map(members.map((member) => [member.userId, member.displayName]));
+  const nameOf = memberNamer(roster.members);
   const labels = new Map(
     [...roster.categories, ...roster.locations].map((label) => [label.id, label.name]),
   );
   return {
     ...roster,
-    members,
-    nameOf: (userId) => names.get(userId) ?? FORMER_MEMBER,
+    members: roster.members.map((member) => ({ ...member, displayName: nameOf(member.userId) })),
+    nameOf,
     labelName: (id) => labels.get(id),
   };
 }

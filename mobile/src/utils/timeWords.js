@@ -54,3 +54,9 @@ export const momentWords = (instant, today) =>
 /** As momentWords, but only the time when it is today. */
 export const briefMomentWords = (instant, today) =>
   deviceDate(instant) === today ? timeWords(instant) : momentWords(instant, today);
+
+/** The quick choice that both a snooze and a due time offer. */
+export function tomorrowMorning(today) {
+  const time = '09:00';
+  return { label: `Tomorrow ${timeOfDayWords(time)}`, date: addDays(today, 1), time };
+}

@@ -1,5 +1,5 @@
 // A roster is all of a team but its tasks and series. Nearly every request needs it, and it seldom changes.
-import { FORMER_MEMBER, Refusal, refuseUnlessOwner, teamFacts } from '@shared-team-task/core';
+import { memberNamer, Refusal, refuseUnlessOwner, teamFacts } from '@shared-team-task/core';
 import { LRUCache } from 'lru-cache';
 import { prepared } from '../db/prepared.js';
 import { toIso } from '../time/iso.js';
@@ -65,15 +65,14 @@ export async function loadRoster(db, teamId) {
   const [categories, locations] = ['categories', 'locations'].map((kind) =>
     labels.filter((each) => each.kind === kind),
   );
-  const memberById = new Map(members.map((member) => [member.userId, member]));
   return {
     team,
     members,
     categories,
     locations,
-    memberById,
+    memberById: new Map(members.map((member) => [member.userId, member])),
     facts: teamFacts({ team, members, categories, locations }, zoneNamed(team.timezone)),
-    nameOf: (userId) => memberById.get(userId)?.displayName ?? FORMER_MEMBER,
+    nameOf: memberNamer(members),
   };
 }
 
