@@ -38,7 +38,11 @@ export function applyAction(records, action, context) {
   if (action.type === 'task.create') return outcomeOf(task, createTask(task, action, context));
   const occurrence = recurrence?.upcoming.find(({ taskId }) => taskId === action.taskId);
   if (occurrence) return actOnOccurrence(recurrence, occurrence, action, context);
-  return outcomeOf(task, actOnTask(task, action, context));
+  // A date that does not run is as good as withdrawn, though it never had a task.
+  return outcomeOf(
+    task,
+    actOnTask(task ?? (recurrence && { status: 'withdrawn' }), action, context),
+  );
 }
 
 /** Moves a series' future after the team's time zone or closed days changed from `teamBefore`. */

@@ -1,5 +1,6 @@
 // Events store ids. These put them into words at reading time, with the names people have then.
 import { LIMITS } from './limits.js';
+import { occurrenceDateOf } from './series/schedule.js';
 
 const FIELD_WORDS = {
   title: 'title',
@@ -27,9 +28,13 @@ function sentence({ type, detail }, { actor, task, inTask, people }) {
     case 'created':
       return people ? `${actor} assigned ${task} to ${people}` : `${actor} created ${task}`;
     case 'assigned':
-      return `${actor} assigned ${task} to ${people}`;
+      return actor
+        ? `${actor} assigned ${task} to ${people}`
+        : `The rota passed ${task} to ${people}`;
     case 'unassigned':
-      return actor ? `${actor} took ${people} off ${task}` : `${people} is no longer on ${task}`;
+      return actor
+        ? `${actor} took ${people} off ${task}`
+        : `A change of members took ${people} off ${task}`;
     case 'edited':
       return `${actor} changed the ${joinWords([...new Set(detail.keys.map((key) => FIELD_WORDS[key]))])} of ${task}`;
     case 'declined':
@@ -70,8 +75,12 @@ function describe(event, subject, nameOf, readerId) {
 export const historyText = (event, nameOf, readerId) =>
   describe(event, { task: 'this', inTask: '' }, nameOf, readerId);
 
+/** "Fri 8 Jan" */
+const dayWords = (date) => new Date(date).toUTCString().replace(/, 0?(\d+ \w+).*/, ' $1');
+
 /** A line of the inbox or a push. `event` also needs `title` and `taskId`. */
 export function inboxText(event, nameOf, readerId) {
-  const task = `${event.taskId ? '' : 'the series '}“${event.title}”`;
+  const date = occurrenceDateOf(event.taskId);
+  const task = `${event.taskId ? '' : 'the series '}“${event.title}”${date ? ` (${dayWords(date)})` : ''}`;
   return describe(event, { task, inTask: ` in ${task}` }, nameOf, readerId);
 }

@@ -21,6 +21,7 @@ export { runDueOccurrences } from './series/run-due.js';
 export { occurrenceTask, scheduledOccurrences, seriesIdOf } from './series/schedule.js';
 export {
   fieldsOfSeries,
+  isRotaChanged,
   pauseAtTaskLimit,
   pruneSeries,
   refuseDeletedSeries,

@@ -19,6 +19,7 @@ export const LIMITS = {
   seriesPerTeam: 500,
   teamsPerPerson: 50,
   addressesPerInvite: 20,
+  mailedCodeMinutes: 10,
   inviteCodeLength: 8,
   teamCodeUses: 10,
   upcomingOccurrences: 7,

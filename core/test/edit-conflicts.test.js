@@ -105,3 +105,20 @@ test('a series’ template conflicts key by key, and its weekdays as a set', () 
     ['Unlock', 'Lights first', '09:00', [2]],
   );
 });
+
+test('a reassignment that arrives after the Done leaves the task with whoever did it', () => {
+  const board = new Board();
+  const { id: taskId, updatedAt } = board.create({ assigneeIds: ['ana'] });
+  board.act('ana', 'task.done', { taskId });
+  const { tasks, events } = board.act('mara', 'task.edit', {
+    taskId,
+    baseUpdatedAt: updatedAt,
+    fields: { assigneeIds: ['ben'], notes: 'Oat' },
+    was: { assigneeIds: ['ana'], notes: '' },
+  });
+  assert.deepEqual([fieldsOfTask(tasks[0]).assigneeIds, tasks[0].notes], [['ana'], 'Oat']);
+  assert.deepEqual(
+    events.flatMap(({ recipientIds }) => recipientIds),
+    ['ana'],
+  );
+});

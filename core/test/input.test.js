@@ -70,6 +70,8 @@ test('a pasted address list gives each address once', () => {
     '- ana@example.com (kitchen)\n- mailto:ben@example.com',
     'ana@example.com and ben@example.com.',
     'ana@example.com，ben@example.com',
+    'Lee, Ana <ana@example.com>; Okafor-Díaz, Ben <ben@example.com>',
+    'Ana Lee ana@example.com, and ben@example.com',
   ];
   for (const list of lists)
     assert.deepEqual(inviteAddresses(list), ['ana@example.com', 'ben@example.com'], list);
@@ -87,6 +89,20 @@ test('a bad entry in an address list is named, never dropped', () => {
   }
   assert.throws(() => inviteAddresses('ana@example.com, ben'), /“ben”/);
   assert.throws(() => inviteAddresses(' ,; '), /at least one/);
+});
+
+test('an address with a stray space is named, since its half may be a stranger’s', () => {
+  for (const bad of [
+    'ana. lee@example.com',
+    'ana_ lee@example.com',
+    'ana lee@example.com',
+    'ana@example.co. Uk',
+  ]) {
+    for (const list of [bad, `ben@example.com, ${bad}`, bad.replace(' ', '\u00A0')])
+      assert.throws(() => inviteAddresses(list), {
+        fields: { emails: `“${bad.toLowerCase()}” is not an email address.` },
+      });
+  }
 });
 
 test('an address list holds twenty different addresses at most', () => {

@@ -19,6 +19,7 @@ const TIME = { now: '2027-01-04T06:00:00.000Z', endOfToday: '2027-01-05T00:00:00
 const listsOf = ({ tasks, series, now }) => ({
   open: [...tasks.values()].filter(({ status }) => status === 'open').sort(byDueTime),
   upcoming: series?.upcoming.map((next) => occurrenceTask(series, next, now)) ?? [],
+  seriesById: new Map(series && [[series.id, series]]),
 });
 
 /** The sections that are not empty, with each task as its `label`. */
@@ -153,4 +154,19 @@ test('patching a sorted list equals sorting it afresh', () => {
     );
   });
   fc.assert(property, { seed: SEED });
+});
+
+test('a checklist that today’s will replace leaves Home once today’s time is the nearer', () => {
+  const overdueAt = (now, fields) => {
+    const board = new Board();
+    board.createSeries({ replaceUnfinished: true, template: { assigneeIds: ['ana'] }, ...fields });
+    board.at('2027-01-04T23:30Z').runJob();
+    const time = { now: board.at(now).now, endOfToday: '2027-01-06T00:00:00.000Z' };
+    return homeOf(board, 'ana', time).overdue.length;
+  };
+  assert.equal(overdueAt('2027-01-05T07:30Z'), 0);
+  assert.equal(overdueAt('2027-01-05T07:30Z', { replaceUnfinished: false }), 1);
+  assert.equal(overdueAt('2027-01-05T23:00Z', { kind: 'weekly', weekdays: [1, 3] }), 1);
+  assert.equal(overdueAt('2027-01-05T00:15Z', { timeOfDay: '23:00' }), 1);
+  assert.equal(overdueAt('2027-01-05T22:00Z', { timeOfDay: '23:00' }), 0);
 });

@@ -126,3 +126,16 @@ test('a person with no address gains the invited one if it is free, and is no lo
   await mara.delete(`${mara.path}/members/${(await dev.get('/me')).user.id}`);
   assert.notEqual(await answerTo(tryJoin(dev, code)), 'ok');
 });
+
+test('an invite leaves the inbox when it is revoked, or has expired', async (t) => {
+  const { server, mara, path, invite } = await invitingCafe(t);
+  const [dev, eve] = [await signIn(server, 'Dev'), await signIn(server, 'Eve')];
+  await invite(dev.email);
+  await invite(eve.email);
+  await mara.delete(`${path}/${(await bannersOf(dev))[0].id}`);
+  await server.runJobs();
+  assert.deepEqual([(await inboxOf(dev)).length, (await inboxOf(eve)).length], [0, 1]);
+  server.clock.advance(8 * DAY_MS);
+  await server.runJobs();
+  assert.deepEqual(await inboxOf(eve), []);
+});

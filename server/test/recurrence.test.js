@@ -167,7 +167,7 @@ test('removing the only assignee leaves task and template unclaimed, and the own
   assert.deepEqual(
     (await inboxOf(mara)).map(({ text }) => text),
     [
-      'Nobody is left on “Open up”, so it is unclaimed',
+      'Nobody is left on “Open up” (Mon 4 Jan), so it is unclaimed',
       'Nobody is left on the series “Open up”, so it is unclaimed',
     ],
   );
@@ -241,4 +241,30 @@ test('at the task limit a series pauses, and the owners are told', async (t) => 
   );
   assert.deepEqual([await dueTimesAt('2027-01-04T08:00Z'), (await current()).active], [[], false]);
   assert.match((await inboxOf(mara))[0].text, /“Open up” was paused: .* 10,000 unfinished/);
+});
+
+test('a removal moves the turns of dates that have a task, and the history says whose was missed', async (t) => {
+  const { server, mara, ana, ben } = await cafeFor(t);
+  const template = { title: 'Bins', assigneeIds: [mara.id, ana.id, ben.id] };
+  const options = { takeTurns: true, replaceUnfinished: true };
+  const { id } = await mara.createSeries({
+    kind: 'daily',
+    timeOfDay: '08:00',
+    template,
+    ...options,
+  });
+  await ben.act('task.accept', { taskId: `${id}_2027-01-06` });
+  await mara.delete(`${mara.path}/members/${ana.id}`);
+  server.clock.set('2027-01-07T08:00Z');
+  await server.runJobs();
+  const { occurrences } = await mara.get(`${mara.path}/recurrences/${id}/history`);
+  assert.deepEqual(
+    occurrences.reverse().map(({ outcome, holderIds }) => [outcome, ...holderIds]),
+    [
+      ['missed', mara.id],
+      ['missed', ben.id],
+      ['missed', mara.id],
+      ['open', ben.id],
+    ],
+  );
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sendReminders } from '../src/reminders/reminder-job.js';
 import { signIn } from './support/api-client.js';
 import { cafeFor, makeOwner, pushesAt, registerPhones } from './support/cafe.js';
 import { peerOf } from './support/stand-ins.js';
@@ -160,4 +161,18 @@ test('a push token goes with its session, and to whoever registered it last', as
   await expectReminders({ '04T12:00': 'Tablet overdue' });
   await registerPhones({ ...ben, name: 'Tablet' });
   await expectReminders({ '05T12:00': '' });
+});
+
+test('a task that is being replaced sends no reminder, whichever job runs first', async (t) => {
+  const { server, mara, ana } = await remindingCafe(t);
+  const template = { title: 'Bins', assigneeIds: [ana.id] };
+  const schedule = { kind: 'daily', timeOfDay: '08:00', replaceUnfinished: true };
+  const { id } = await mara.createSeries({ ...schedule, template });
+  await pushesAt(server, '2027-01-04T08:00Z');
+  server.clock.set('2027-01-05T08:00Z');
+  await sendReminders(server.services);
+  assert.deepEqual(
+    server.pushes.map(({ data }) => data.taskId),
+    [`${id}_2027-01-05`],
+  );
 });

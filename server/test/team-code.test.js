@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@shared-team-task/core';
-import { apiClient, mailedCode } from './support/api-client.js';
+import { apiClient, mailedCode, signIn } from './support/api-client.js';
 import { answerTo, cafeFor, holdFeed, tryJoin } from './support/cafe.js';
 import { peerOf } from './support/stand-ins.js';
 
@@ -136,4 +136,14 @@ test('someone who joined by code adds a free address, and can then sign in with 
     (await prove(stranger, email, '/auth/code', '/auth/verify')).body.user.id,
     body.user.id,
   );
+});
+
+test('someone who was removed joins afresh, even with the same request id', async (t) => {
+  const { server, mara } = await cafeFor(t, { names: ['Mara'] });
+  const { code } = (await mara.post(`${mara.path}/code`)).invite;
+  const [dev, body] = [await signIn(server, 'Dev'), { code, requestId: randomUUID() }];
+  await dev.post('/join', body);
+  await mara.delete(`${mara.path}/members/${dev.id}`);
+  await dev.post('/join', body);
+  assert.equal((await dev.get('/me')).teams.length, 1);
 });

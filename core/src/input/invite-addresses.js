@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { invalid, Refusal } from '../refusal.js';
 import { faultsIn } from './parse.js';
-import { splitEmails } from './text.js';
+import { splitEmails } from './emails.js';
 import { email } from './values.js';
 
 const address = email('An address');

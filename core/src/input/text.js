@@ -1,5 +1,3 @@
-import { LIMITS } from '../limits.js';
-
 export const cleanText = (text) => text.normalize('NFC').trim();
 
 export const codePointCount = (text) => Array.from(text).length;
@@ -10,7 +8,7 @@ export const hasBrokenCharacters = (text) =>
   /[\0\uD800-\uDFFF]|[\p{M}\uFF9E\uFF9F]{30}/u.test(text);
 
 const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
-const withoutInvisible = (text) => text.replace(INVISIBLE, '');
+export const withoutInvisible = (text) => text.replace(INVISIBLE, '');
 
 export const isBlank = (text) => withoutInvisible(text).trim() === '';
 
@@ -50,54 +48,6 @@ export const cleanSignInCode = withoutSeparators;
 export function cleanInviteCode(text) {
   const linked = /[?&]code=([a-z0-9-]+)/i.exec(withoutInvisible(text));
   return withoutSeparators(linked ? linked[1] : text).toUpperCase();
-}
-
-/** Takes a bare address, `Ana <ana@example.com>` or a mailto: link. */
-export function cleanEmail(text) {
-  const visible = cleanText(withoutInvisible(text));
-  const address = /<([^<>]*)>$/.exec(visible)?.[1] ?? visible;
-  return address
-    .trim()
-    .replace(/^mailto:/i, '')
-    .toLowerCase();
-}
-
-const LOCAL_PART = /^[\w!#$%&'*+/=?^`{|}~\u00C0-\uFFFF-]+$/;
-const DOMAIN = /^([a-z\d\u00C0-\uFFFF-]+\.)+[a-z\d\u00C0-\uFFFF-]{2,}$/;
-// Spaces, curled quotes and the like, among the letters beyond ASCII that the two above let in.
-const PUNCTUATION = /[\s\u2000-\u206F\u3000-\u3003\uFF00-\uFF20\uFFFD]/;
-
-export function isEmail(address) {
-  const [local, domain = '', ...more] = address.split('@');
-  return (
-    address.length <= LIMITS.emailLength &&
-    more.length === 0 &&
-    !PUNCTUATION.test(address) &&
-    local.split('.').every((part) => LOCAL_PART.test(part)) &&
-    DOMAIN.test(domain)
-  );
-}
-
-/** The addresses in one entry of a list, without the name beside them or the sentence around them. */
-function addressesIn(entry) {
-  const words = entry
-    .replace(/(^|>)[^<>@]*</g, ' ')
-    .split(/[\s<>()[\]"“”]+/)
-    .map((word) => word.replace(/^['‘]+|['’.]{1,3}$/g, ''));
-  // A word with a dot inside is an address that has lost its @ rather than a name.
-  const addresses = words.filter((word) => /@|\w\.[a-z]{2}/.test(word));
-  return addresses.length > 0 ? addresses : [entry];
-}
-
-/** Splits a pasted list into clean entries, each once. Entries that are no address stay, to be named. */
-export function splitEmails(text) {
-  const entries = withoutInvisible(text)
-    .replace(/["“][^"“”@\n]*["”](?=\s*<)/g, ' ')
-    .split(/[,;，；\r\n\u2028\u2029]/)
-    .flatMap(addressesIn)
-    .map(cleanEmail)
-    .filter(Boolean);
-  return [...new Set(entries)];
 }
 
 const LIST_MARKER = /^\s*(?:[-*•–]\s+|•|\d{1,2}[.)]\s+)?(?:\[[ xX]?\]\s*|[☐☑✓✔]\s*)?/;

@@ -1,14 +1,8 @@
 // The building blocks of every schema. Each names itself in its messages.
 import { array, boolean, mixed, object, string } from 'yup';
 import { isRealDate } from '../days.js';
-import {
-  cleanEmail,
-  cleanText,
-  codePointCount,
-  hasBrokenCharacters,
-  isBlank,
-  isEmail,
-} from './text.js';
+import { cleanEmail, isEmail } from './emails.js';
+import { cleanText, codePointCount, hasBrokenCharacters, isBlank } from './text.js';
 
 const typed = (schema, label, kind) =>
   schema

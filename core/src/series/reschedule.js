@@ -1,16 +1,14 @@
 // The one path by which a series, or the team calendar under it, changes.
 import { addDays } from '../days.js';
-import { eventAbout } from '../events.js';
-import { changedKeys, laterStamp, pick } from '../fields.js';
-import { editTask } from '../tasks/task-actions.js';
-import { holderIdsOf } from '../tasks/task.js';
+import { laterStamp } from '../fields.js';
+import { followSeries } from './follow-series.js';
 import { replaceEarlier, runDueOccurrences } from './run-due.js';
 import {
   dueAtOn,
   firstRunFrom,
   movedOn,
   nextOccurrence,
-  occurrencesWhile,
+  occurrencesOn,
   occurrenceTask,
   runsOn,
   turned,
@@ -23,8 +21,8 @@ import {
  * A date whose new time had already passed got its task at the old time, and used its turn. While
  * that task is not yet due, a further change treats the date as pending again.
  */
-function rewound(series, earlyTasks) {
-  const [date] = earlyTasks.map((task) => task.occurrenceDate).sort();
+function rewound(series, scheduledDates) {
+  const [date] = [...scheduledDates].sort();
   if (!series.active || !(date <= series.lastDate)) return series;
   const turnsUsed = series.earlyDates.filter(
     (early) => date <= early && early <= series.lastDate && !series.spentDates.includes(early),
@@ -56,32 +54,13 @@ function aimed(series, pending, { team, now }) {
 }
 
 /**
- * The next dates that were finished early or skipped use their turn now, since after the change they
- * may not run, or not run first. So whoever was shown as next still is.
+ * The next dates that were finished early, skipped or moved use their turn now, since after the change
+ * they may not run, or not run first. So whoever was shown as next still is.
  */
-function withTurnsSpent(series, team, earlyTasks) {
-  const isSettled = (date) => !earlyTasks.some((task) => task.occurrenceDate === date);
+function withTurnsSpent(series, team, scheduledDates) {
+  const isSettled = (date) => !scheduledDates.includes(date);
   const dates = turnsTakenAhead(series, team, series.earlyDates.filter(isSettled));
   return { ...turned(series, dates.length), spentDates: [...series.spentDates, ...dates] };
-}
-
-const withdraw = (task, context) => ({
-  task: { ...task, status: 'withdrawn', updatedAt: laterStamp(task.updatedAt, context.now) },
-  events: [eventAbout(task, 'withdrawn', context, { to: holderIdsOf(task) })],
-});
-
-const plannedFields = ({ template }, occurrences, date) => {
-  const { dueAt, assigneeIds } = occurrences.find((occurrence) => occurrence.date === date) ?? {};
-  return dueAt ? { ...template, dueAt, assigneeIds } : null;
-};
-
-/** Gives an early task what the change altered for its date, and leaves its own edits alone. */
-function follow(task, oldPlan, newPlan, context) {
-  if (!newPlan) return withdraw(task, context);
-  const changes = pick(newPlan, changedKeys(oldPlan ?? {}, newPlan));
-  const { task: followed, events } = editTask(task, changes, context);
-  // People hear of the series' change once, not again for each of its tasks.
-  return { task: followed, events: events.map((event) => ({ ...event, recipientIds: [] })) };
 }
 
 const latestOf = (tasks) => [...new Map(tasks.map((task) => [task.id, task])).values()];
@@ -99,25 +78,28 @@ export function reschedule(records, context, alter, teamBefore = context.team) {
       caughtUp.earlyDates.includes(task.occurrenceDate) && !(task.dueAt && task.dueAt <= now),
   );
 
-  // Time zones lie up to 26 hours apart, so a change can overtake no date beyond the day after tomorrow.
-  const horizon = [addDays(team.zone.dateAt(now), 2), ...caughtUp.earlyDates].sort().pop();
-  const inReach = ({ date }) => date <= horizon;
-  const before = rewound(caughtUp, earlyTasks);
-  const pending = occurrencesWhile(before, teamBefore, inReach);
-  const altered = alter(withTurnsSpent(before, teamBefore, earlyTasks));
+  const scheduledDates = earlyTasks
+    .filter((task) => !task.isMoved)
+    .map((task) => task.occurrenceDate);
+
+  // Time zones lie up to 26 hours apart, so a change can overtake no date that is further from today.
+  const nearDates = [-2, -1, 0, 1, 2].map((days) => addDays(team.zone.dateAt(now), days));
+  const before = rewound(caughtUp, scheduledDates);
+  const pending = occurrencesOn(before, teamBefore, [...nearDates, ...scheduledDates]);
+  const altered = alter(withTurnsSpent(before, teamBefore, scheduledDates));
   const { series, overtaken } = aimed(altered, pending, context);
-  const planned = [...overtaken, ...occurrencesWhile(series, team, inReach)];
+  const planned = [...overtaken, ...occurrencesOn(series, team, scheduledDates)];
 
   const created = overtaken
     .filter(({ date }) => !series.earlyDates.includes(date))
     .map((occurrence) => occurrenceTask(series, occurrence, now));
   const followed = earlyTasks
     .map((task) => {
-      const date = task.occurrenceDate;
-      return follow(
+      const isIts = ({ date }) => date === task.occurrenceDate && scheduledDates.includes(date);
+      return followSeries(
         task,
-        plannedFields(before, pending, date),
-        plannedFields(series, planned, date),
+        { series: before, occurrence: pending.find(isIts) },
+        { series, occurrence: planned.find(isIts) },
         context,
       );
     })

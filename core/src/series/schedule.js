@@ -5,8 +5,12 @@ import { newTask } from '../tasks/task.js';
 
 const occurrenceId = (recurrenceId, date) => `${recurrenceId}_${date}`;
 
+const OCCURRENCE_ID = /^(.+)_(\d{4}-\d\d-\d\d)$/;
+
 /** The series that a task id belongs to, or null for a one-off task. */
-export const seriesIdOf = (taskId) => /^(.+)_\d{4}-\d\d-\d\d$/.exec(taskId)?.[1] ?? null;
+export const seriesIdOf = (taskId) => OCCURRENCE_ID.exec(taskId)?.[1] ?? null;
+
+export const occurrenceDateOf = (taskId) => OCCURRENCE_ID.exec(taskId)?.[2] ?? null;
 
 const isClosed = (team, date) =>
   Boolean(team.closedFrom) && team.closedFrom <= date && date <= team.closedUntil;
@@ -50,12 +54,22 @@ export const movedOn = (series, team) => ({
 });
 
 /** The occurrences from the next one on, for as long as `wanted(occurrence, index)` holds. */
-export function occurrencesWhile(series, team, wanted) {
+function occurrencesWhile(series, team, wanted) {
   const occurrences = [];
   for (let rest = series; rest.active; rest = movedOn(rest, team)) {
     const occurrence = nextOccurrence(rest, team);
     if (!wanted(occurrence, occurrences.length)) break;
     occurrences.push(occurrence);
+  }
+  return occurrences;
+}
+
+/** The occurrences on those of `dates` that are still to run. */
+export function occurrencesOn(series, team, dates) {
+  const lastDate = [...dates].sort().pop();
+  const occurrences = [];
+  for (let rest = series; rest.active && rest.nextDate <= lastDate; rest = movedOn(rest, team)) {
+    if (dates.includes(rest.nextDate)) occurrences.push(nextOccurrence(rest, team));
   }
   return occurrences;
 }

@@ -11,7 +11,7 @@ import {
 import { invalid, Refusal } from '../refusal.js';
 import { refuseUnlessOwner } from '../tasks/permissions.js';
 import { reschedule } from './reschedule.js';
-import { turnAfter, turned, turnsTakenAhead, withUpcoming } from './schedule.js';
+import { turnAfter, withUpcoming } from './schedule.js';
 
 const SCHEDULE_DEFAULTS = {
   weekdays: [],
@@ -58,18 +58,32 @@ function withSeriesFields(series, fields, team) {
   };
 }
 
+/** Assignees are a set, except in a rota. `after` needs only `takeTurns` and `template`. */
+export const isRotaChanged = (before, after) =>
+  after.takeTurns && before.template.assigneeIds.join() !== after.template.assigneeIds.join();
+
 function changeEvents(before, after, context) {
   const [oldIds, newIds] = [before.template.assigneeIds, after.template.assigneeIds];
   const keys = [
     ...changedKeys(before.template, after.template),
     ...changedKeys(before, pick(after, SCHEDULE_KEYS)),
+    ...(isRotaChanged(before, after) ? ['takeTurns'] : []),
   ];
   const events = editEvents(after, context, { before: oldIds, after: newIds, keys });
   if (oldIds.length === 0 || newIds.length > 0) return events;
   return [...events, eventAbout(after, 'unclaimed', context, { to: context.team.ownerIds })];
 }
 
-const withEvents = (outcome, events) => ({ ...outcome, events: [...outcome.events, ...events] });
+/** Adds a series' own events. Whoever gets one is not told the same again for each of its tasks. */
+function withEvents(outcome, seriesEvents) {
+  const isTold = (userId, type) =>
+    seriesEvents.some((event) => event.type === type && event.recipientIds.includes(userId));
+  const taskEvents = outcome.events.map((event) => ({
+    ...event,
+    recipientIds: event.recipientIds.filter((userId) => !isTold(userId, event.type)),
+  }));
+  return { ...outcome, events: [...taskEvents, ...seriesEvents] };
+}
 
 function switchTo(changes, type, records, context, to = records.recurrence.template.assigneeIds) {
   const outcome = reschedule(records, context, (series) => ({ ...series, ...changes }));
@@ -165,17 +179,14 @@ export function pauseAtTaskLimit(recurrence, { team, now }) {
 }
 
 /** Clears from a template the people and labels that have left the team. */
-export function pruneSeries(recurrence, context) {
-  // Who is next is judged at the first date that has no task yet.
-  const taken = turnsTakenAhead(recurrence, context.team, recurrence.earlyDates).length;
-  const pruned = turned(withSeriesFields(turned(recurrence, taken), {}, context.team), -taken);
-  if (changedKeys(recurrence.template, pruned.template).length === 0) return NO_CHANGE;
-  return {
-    tasks: [],
-    recurrence: withUpcoming(
-      { ...pruned, updatedAt: laterStamp(pruned.updatedAt, context.now) },
-      context.team,
-    ),
-    events: changeEvents(recurrence, pruned, context).filter((event) => event.type === 'unclaimed'),
-  };
+export function pruneSeries(records, context) {
+  const { recurrence } = records;
+  const prune = (series) => withSeriesFields(series, {}, context.team);
+  if (changedKeys(recurrence.template, prune(recurrence).template).length === 0) return NO_CHANGE;
+  const outcome = reschedule(records, context, prune);
+  const events = changeEvents(recurrence, outcome.recurrence, context);
+  return withEvents(
+    { ...outcome, events: outcome.events.filter(({ type }) => type !== 'edited') },
+    events.filter(({ type }) => type === 'unclaimed'),
+  );
 }

@@ -5,6 +5,7 @@ import { assignmentOf, isHeldBy, isListed, isUnclaimed, stateAt } from './task.j
 
 const REFUSALS = {
   gone: ['not_found', 'This task was deleted.'],
+  unscheduled: ['not_found', 'This task is no longer scheduled for that day.'],
   missed: ['not_found', 'This task was missed, and the next one has replaced it.'],
   ownersOnly: ['forbidden', 'Only an owner can do that.'],
   notYours: ['forbidden', 'This task is not assigned to you.'],
@@ -14,8 +15,11 @@ const REFUSALS = {
 
 const OWNER_ACTIONS = ['task.edit', 'task.delete', 'task.reopen'];
 
+const WHY_UNLISTED = { deleted: 'gone', withdrawn: 'unscheduled', missed: 'missed' };
+
 function obstacleTo(type, task, context) {
-  if (!task || task.status === 'deleted' || task.status === 'withdrawn') return 'gone';
+  if (!task) return 'gone';
+  if (task.status === 'deleted' || task.status === 'withdrawn') return WHY_UNLISTED[task.status];
   if (OWNER_ACTIONS.includes(type)) {
     if (!isOwner(context)) return 'ownersOnly';
     return task.status === 'missed' ? 'missed' : null;
@@ -44,7 +48,7 @@ export function refuseUnlessAllowed(type, task, context) {
 
 export function refuseUnlessListed(task) {
   if (task && isListed(task)) return;
-  throw new Refusal(...REFUSALS[task?.status === 'missed' ? 'missed' : 'gone']);
+  throw new Refusal(...REFUSALS[WHY_UNLISTED[task?.status ?? 'deleted']]);
 }
 
 export function refuseUnlessOwner(context) {

@@ -59,10 +59,19 @@ export function editTask(task, wanted, context) {
 
 const HANDLERS = {
   'task.edit'(task, { baseUpdatedAt, fields, was }, context) {
-    if (baseUpdatedAt !== task.updatedAt) {
-      refuseConflict(fieldsOfTask(task), { fields, was }, context.team);
-    }
-    return editTask(task, fitToTeam(fields, context.team), context);
+    const isStale = baseUpdatedAt !== task.updatedAt;
+    // A reassignment that arrives after the Done has nothing left to hand over.
+    const isTooLate = (key) => isStale && task.status === 'done' && key === 'assigneeIds';
+    const wanted = pick(
+      fields,
+      Object.keys(fields).filter((key) => !isTooLate(key)),
+    );
+    if (isStale) refuseConflict(fieldsOfTask(task), { fields: wanted, was }, context.team);
+    const edited = editTask(task, fitToTeam(wanted, context.team), context);
+    const { dueAt, occurrenceDate } = edited.task;
+    if (!occurrenceDate || dueAt === task.dueAt) return edited;
+    const isMoved = dueAt === null || context.team.zone.dateAt(dueAt) !== occurrenceDate;
+    return { ...edited, task: { ...edited.task, isMoved } };
   },
 
   'task.accept'(task, _action, context) {

@@ -1,5 +1,6 @@
 // What Home and All tasks show. `open` is the team's open tasks sorted byDueTime, and `upcoming` its
-// series' upcoming occurrences as tasks, sorted likewise. `endOfToday` is the reader's next midnight.
+// series' upcoming occurrences as tasks, sorted likewise. `seriesById` holds the series, and
+// `endOfToday` is the reader's next midnight.
 import { foldForSearch } from '../input/text.js';
 import { assignmentOf, isHeldBy, isUnclaimed, stateAt } from '../tasks/task.js';
 import { byDueTime, partitionPoint, resorted } from './order.js';
@@ -37,11 +38,23 @@ function groupByDueTime(tasks, { now, endOfToday }) {
   };
 }
 
+/**
+ * An opening checklist is done before it is due, so one that today's will replace must make way for it
+ * sooner than that. Last night's closing checklist stays while its own time is the nearer.
+ */
+function isSuperseded(task, series, { now, endOfToday }) {
+  if (!series?.replaceUnfinished || !series.active || !isOverdue(task, now)) return false;
+  const [due, present, next] = [task.dueAt, now, series.nextRunAt].map(Date.parse);
+  const isEarlier = task.occurrenceDate < series.nextDate;
+  return isEarlier && series.nextRunAt < endOfToday && next - present < present - due;
+}
+
 export function homeLists(lists, { userId, isOwner, now, endOfToday }) {
   const { current, later } = splitAtMidnight(lists, endOfToday);
   const [mine, snoozed, created] = [[], [], []];
   let unclaimedCount = 0;
   for (const task of current) {
+    if (isSuperseded(task, lists.seriesById.get(task.recurrenceId), { now, endOfToday })) continue;
     const assignment = assignmentOf(task, userId);
     const state = assignment && stateAt(assignment, now);
     if (state === 'snoozed') snoozed.push(task);

@@ -131,18 +131,18 @@ export class Board {
   changeCalendar(changes) {
     const before = this.team;
     this.team = { ...before, ...changes };
-    if (this.series.active)
-      this.keep(followTeamCalendar(this.seriesRecords(), this.context('mara'), before));
+    if (!this.series.active) return { events: [] };
+    return this.keep(followTeamCalendar(this.seriesRecords(), this.context('mara'), before));
   }
 
   /** Takes a person or a label out of the team, and gives the events. */
   remove(id) {
     for (const key of ['memberIds', 'categoryIds', 'locationIds']) this.team[key].delete(id);
     const context = this.context(null);
+    const ofSeries = this.series
+      ? this.keep(pruneSeries(this.seriesRecords(), context)).events
+      : [];
     const open = [...this.tasks.values()].filter((task) => task.status === 'open');
-    return [
-      ...(this.series ? [pruneSeries(this.series, context)] : []),
-      ...open.map((task) => pruneTask(task, id, context)),
-    ].flatMap((outcome) => this.keep(outcome).events);
+    return [...ofSeries, ...open.flatMap((task) => this.keep(pruneTask(task, id, context)).events)];
   }
 }

@@ -5,6 +5,7 @@ import {
   changedKeys,
   fieldsOfSeries,
   fieldsOfTask,
+  isRotaChanged,
   pick,
 } from '@shared-team-task/core';
 import { initialValuesOf, repeats, seriesFields, taskFields } from './formValues';
@@ -23,8 +24,7 @@ function seriesEdits(subject, values) {
   const { task, series, seriesStamp } = subject;
   const { template: oldTemplate, ...oldSchedule } = fieldsOfSeries(series);
   const { template, ...schedule } = seriesFields(values);
-  const isReordered =
-    schedule.takeTurns && template.assigneeIds.join() !== oldTemplate.assigneeIds.join();
+  const isReordered = isRotaChanged(series, { ...schedule, template });
   const templateKeys = [
     ...new Set([...changedKeys(oldTemplate, template), ...(isReordered ? ['assigneeIds'] : [])]),
   ];

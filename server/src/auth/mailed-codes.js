@@ -1,9 +1,8 @@
 // The one-time codes that prove a mailbox. `purpose` keeps a sign-in code apart from an add-email code.
-import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal } from '@shared-team-task/core';
+import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, Refusal } from '@shared-team-task/core';
 import { networkOf, openCounter, rateLimited, spend, withRetryAfter } from './rate-limits.js';
 import { digest, randomCode } from './secrets.js';
 
-const LIFETIME_MINUTES = 10;
 const TRIES_BEFORE_LOCK = 3;
 const LOCK_MS = MINUTE_MS;
 const DAILY_TRIES = { fromOneNetwork: 20, inAll: 100 };
@@ -21,7 +20,7 @@ const MAILS_PER_NETWORK = {
 const codeMail = (email, code) => ({
   to: email,
   subject: 'Your Shared Team Task code',
-  text: `Your code is ${code}\n\nIt works once, for ${LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
+  text: `Your code is ${code}\n\nIt works once, for ${LIMITS.mailedCodeMinutes} minutes. If you did not ask for it, ignore this mail.\n`,
 });
 
 /** A mail that fails costs the address nothing: its earlier code still works, and its limit is as it was. */
@@ -40,7 +39,10 @@ export async function mailCode({ transact, mailer }, request, { email, purpose }
     throw error;
   }
   await transact(({ db, now }) => {
-    const fresh = { codeHash: digest(email, code), expiresAt: now + LIFETIME_MINUTES * MINUTE_MS };
+    const fresh = {
+      codeHash: digest(email, code),
+      expiresAt: now + LIMITS.mailedCodeMinutes * MINUTE_MS,
+    };
     return db
       .insertInto('mailedCodes')
       .values({ key: digest(purpose, email), ...fresh })

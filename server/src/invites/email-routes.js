@@ -68,6 +68,14 @@ async function recordSent(team, invite, actorId) {
   team.write.notices.push({ roster: team.roster, event });
 }
 
+async function withdrawNotice({ db, write, id: teamId }, userId) {
+  await db
+    .deleteFrom('inbox')
+    .where((eb) => eb.and({ userId, teamId, type: 'invite' }))
+    .execute();
+  write.touchedUserIds.add(userId);
+}
+
 export function emailInviteRoutes(app, { teams, transact, clock, mailer, publicUrl }) {
   app.post('/teams/:teamId/invites', async (request) => {
     const { userId } = request.session;
@@ -140,7 +148,7 @@ export function emailInviteRoutes(app, { teams, transact, clock, mailer, publicU
       if (!invite) throw new Refusal('not_found', 'There is no such invite.');
       await updateInvite(team.db, invite.id, { revokedAt: team.write.now });
       const invitee = await findUserByEmail(team.db, invite.email);
-      if (invitee) team.write.touchedUserIds.add(invitee.id);
+      if (invitee) await withdrawNotice(team, invitee.id);
       await team.rosterChanged();
       return {};
     }),

@@ -1,11 +1,12 @@
 import { DAY_MS } from '@shared-team-task/core';
 import { SESSION_IDLE_MS } from '../auth/sessions.js';
+import { INVITE_LIFETIME_MS } from '../invites/store.js';
 import { inBatches } from './in-batches.js';
 
 const MARKER_MS = 30 * DAY_MS;
 const INBOX_MS = 180 * DAY_MS;
 
-// Table, time column, and how long after that time a row is kept.
+// Table, time column, how long after that time a row is kept, and what else it must match.
 const EXPIRIES = [
   ['mailedCodes', 'expiresAt', 0],
   ['counters', 'expiresAt', 0],
@@ -16,6 +17,8 @@ const EXPIRIES = [
   // Kept for a while, so that an old link says "expired" and not "no such code".
   ['invites', 'expiresAt', 90 * DAY_MS],
   ['inbox', 'createdAt', INBOX_MS],
+  // It shows an outsider the present names of the team and the inviter.
+  ['inbox', 'createdAt', INVITE_LIFETIME_MS, { type: 'invite' }],
 ];
 
 const seriesIsLive = (eb) =>
@@ -71,11 +74,12 @@ async function dropMarkers(write, teamId) {
 
 export async function cleanUp({ database, clock, transact, log }) {
   const now = clock.now();
-  for (const [table, column, keptMs] of EXPIRIES) {
+  for (const [table, column, keptMs, match = {}] of EXPIRIES) {
     await database.write((db) =>
       db
         .deleteFrom(table)
         .where(column, '<', now - keptMs)
+        .where((eb) => eb.and(match))
         .execute(),
     );
   }

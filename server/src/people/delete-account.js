@@ -1,6 +1,7 @@
 import { joinWords, Refusal } from '@shared-team-task/core';
 import { deleteInvitesTo } from '../invites/store.js';
-import { isLastOwner, pruneTasks, removeMember, teamIdsOf } from '../teams/membership.js';
+import { isLastOwner, removeMember, teamIdsOf } from '../teams/membership.js';
+import { pruneTasks } from '../teams/removals.js';
 import { findUser, lockPersonAndTeams } from './users.js';
 
 const EVERY_STATUS = ['open', 'done', 'missed', 'withdrawn', 'deleted'];

@@ -1,4 +1,4 @@
-import { refuseDeletedSeries } from '@shared-team-task/core';
+import { holderIdsOf, refuseDeletedSeries } from '@shared-team-task/core';
 import { fromBody } from '../tasks/store.js';
 import { findSeries } from './store.js';
 
@@ -25,6 +25,7 @@ async function recentOccurrences(db, { teamId, id }) {
       // Deleting a finished task does not undo the work.
       outcome: task.completedBy ? 'done' : OUTCOME_BY_STATUS[task.status],
       completedBy: task.completedBy,
+      holderIds: holderIdsOf(task),
     }))
     .sort((one, other) => other.date.localeCompare(one.date))
     .slice(0, SHOWN_DATES);

@@ -32,6 +32,12 @@ export const liveSeries = (db, teamId) =>
 export const allSeries = async (db, teamId) =>
   (await liveSeries(db, teamId).select('body').execute()).map(fromBody);
 
+/** The series whose JSON holds the id of a person or a label. */
+export const seriesMentioning = async (db, teamId, id) =>
+  (await liveSeries(db, teamId).select('body').where('body', 'like', `%${id}%`).execute()).map(
+    fromBody,
+  );
+
 export const countSeries = (db, teamId) => countRows(liveSeries(db, teamId));
 
 export const seriesDueBy = (db, time) =>

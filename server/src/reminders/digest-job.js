@@ -42,6 +42,7 @@ async function loadAgenda(db, teamId, now) {
     team: team?.roster.team,
     open: tasks.map(fromBody).sort(byDueTime),
     upcoming: upcoming.sort(byDueTime),
+    seriesById: new Map(series.map((each) => [each.id, each])),
   };
 }
 

@@ -5,6 +5,7 @@ import {
   isUnclaimed,
   MINUTE_MS,
   occurrenceTask,
+  runDueOccurrences,
   stateAt,
 } from '@shared-team-task/core';
 import { inBatches } from '../jobs/in-batches.js';
@@ -37,16 +38,27 @@ async function candidatesByTeam(db, now) {
   return [...byTeam.values()];
 }
 
+/** A day-old checklist is due a reminder at the very minute at which the next one replaces it. */
+const isBeingReplaced = (task, recurrence, context) =>
+  recurrence?.replaceUnfinished &&
+  runDueOccurrences({ recurrence, seriesTasks: [task] }, context).events.length > 0;
+
 /** Read under the team's lock, so that a task finished a moment ago reminds nobody. */
-async function tasksToCheck({ db, now }, { teamId, taskIds, seriesIds }) {
-  const tasks = [];
+async function tasksToCheck(team, { teamId, taskIds, seriesIds }) {
+  const { db, now } = team.write;
+  const [tasks, seriesById] = [[], new Map()];
   for (const id of taskIds) tasks.push(await findTask(db, teamId, id));
   for (const id of seriesIds) {
     const series = await findSeries(db, teamId, id);
+    seriesById.set(id, series);
     const near = series.upcoming.filter(({ dueAt }) => toMs(dueAt) > now - OCCURRENCE_GRACE_MS);
     if (near.length > 0) tasks.push(occurrenceTask(series, near[0], toIso(now)));
   }
-  return tasks.filter((task) => task.status === 'open' && task.dueAt !== null).sort(byDueTime);
+  const context = team.context(null);
+  return tasks
+    .filter((task) => task.status === 'open' && task.dueAt !== null)
+    .filter((task) => !isBeingReplaced(task, seriesById.get(task.recurrenceId), context))
+    .sort(byDueTime);
 }
 
 const recipientsOf = (task, { ownerIds }, now) =>
@@ -88,11 +100,12 @@ async function leadByReachableMember(db, { members }) {
 async function claimReminders(write, candidates) {
   const { db, now } = write;
   const { teamId } = candidates;
-  const { roster } = (await write.openTeam(teamId)) ?? {};
-  if (!roster) return [];
+  const team = await write.openTeam(teamId);
+  if (!team) return [];
+  const { roster } = team;
   const leadOf = await leadByReachableMember(db, roster);
   const messages = [];
-  for (const task of await tasksToCheck(write, candidates)) {
+  for (const task of await tasksToCheck(team, candidates)) {
     const dueAt = toMs(task.dueAt);
     const stage = now < dueAt ? DUE_SOON : Math.floor((now - dueAt) / DAY_MS);
     const data = { teamId, taskId: task.id };

@@ -1,7 +1,7 @@
 // Categories and locations are two lists of the same thing: a team's labels.
 import { randomUUID } from 'node:crypto';
 import { LIMITS, parse, Refusal, requestSchemas } from '@shared-team-task/core';
-import { clearRemoved } from './membership.js';
+import { clearRemoved } from './removals.js';
 import { labelRecord } from './roster.js';
 
 function routesFor(app, teams, kind, singular) {

@@ -1,8 +1,7 @@
-import { LIMITS, pruneSeries, pruneTask, Refusal } from '@shared-team-task/core';
+import { LIMITS, Refusal } from '@shared-team-task/core';
 import { unauthenticated } from '../auth/sessions.js';
 import { countRows } from '../db/count.js';
-import { allSeries } from '../recurrence/store.js';
-import { tasksMentioning } from '../tasks/store.js';
+import { clearRemoved } from './removals.js';
 
 const FIRST_VIEW = { tab: null, assigneeFilter: null, priorityFilter: null, showDone: false };
 
@@ -42,38 +41,14 @@ export async function addMember(team, userId, role) {
   write.touchedUserIds.add(userId);
 }
 
-/** Marks a member or label as removed, once its row is gone, and clears it from tasks and templates. */
-export async function clearRemoved(team, { kind, id, statuses }) {
-  await team.db
-    .insertInto('removals')
-    .values({ teamId: team.id, kind, id, seq: team.nextSeq(), removedAt: team.write.now })
-    .execute();
-  await team.rosterChanged();
-  // No actor, so the owner who removed someone is also told which tasks that left with nobody.
-  const context = team.context(null);
-  for (const series of await allSeries(team.db, team.id))
-    await team.save(pruneSeries(series, context));
-  await pruneTasks(team, id, statuses);
-}
-
-export async function pruneTasks(team, id, statuses) {
-  for (const task of await tasksMentioning(team.db, { teamId: team.id, id, statuses })) {
-    await team.save(pruneTask(task, id, team.context(null)), [task]);
-  }
-}
-
 export const isLastOwner = ({ roster }, userId) =>
   roster.facts.ownerIds.length === 1 && roster.facts.ownerIds[0] === userId;
 
 export async function removeMember(team, userId) {
   const { db, id: teamId } = team;
   const { email } = team.roster.memberById.get(userId);
-  await db
-    .deleteFrom('memberships')
-    .where('teamId', '=', teamId)
-    .where('userId', '=', userId)
-    .execute();
-  await db.deleteFrom('inbox').where('userId', '=', userId).where('teamId', '=', teamId).execute();
+  for (const table of ['memberships', 'inbox', 'joins'])
+    await db.deleteFrom(table).where('userId', '=', userId).where('teamId', '=', teamId).execute();
   await db
     .updateTable('users')
     .set({ lastTeamId: null })
