@@ -9,6 +9,8 @@ test('three wrong codes make the person wait', async (t) => {
   await phone.enter('Email', ' Mara@Example.com ');
   await phone.press('Send code');
   await phone.field('Code').waitFor();
+  // A phone may end the app while its owner reads the mail.
+  await phone.reload();
   await phone.enter(
     'Code',
     mailedCode(server, 'mara@example.com') === '000000' ? '111111' : '000000',

@@ -73,7 +73,7 @@ test('a week in a café with four staff', async (t) => {
     await jo.press('Off sick');
     await jo.press('Decline task');
     await mara.openTab('Inbox');
-    await mara.openCard('Jo declined “Bins”: Off sick');
+    await mara.openCard('Jo declined “Bins” (Tue 5 Jan): Off sick');
     await mara.press('Assign');
     await mara.tick('Ana');
     await mara.press('Save');
@@ -134,10 +134,10 @@ test('a week in a café with four staff', async (t) => {
     const days = await mara.getByRole('img').evaluateAll((all) => all.map((day) => day.ariaLabel));
     assert.deepEqual(days, [
       'Mon 4 Jan: done by Ben',
-      'Tue 5 Jan: Missed',
+      'Tue 5 Jan: Missed, Ana and Ben',
       'Wed 6 Jan: done by Ben',
-      'Thu 7 Jan: Missed',
-      'Yesterday: Missed',
+      'Thu 7 Jan: Missed, Ana and Ben',
+      'Yesterday: Missed, Ana and Ben',
       'Today: To do',
     ]);
   });

@@ -72,3 +72,43 @@ test('editing a series from one of its tasks', async (t) => {
     assert.deepEqual((await mara.get(`${mara.path}/tasks/${done.id}`)).task, done);
   });
 });
+
+test('a routine asks before a tap undoes work on another day', async (t) => {
+  const { server, phoneOf } = await startWorld(t);
+  const [mara] = await createTeam(server, ['Mara']);
+  const template = { title: 'Open up', assigneeIds: [mara.id] };
+  const { id } = await mara.createSeries({ template, kind: 'daily', timeOfDay: '08:00' });
+  await mara.act('task.accept', { taskId: `${id}_2027-01-04` });
+  await mara.patch(mara.path, { closedFrom: '2027-01-25', closedUntil: '2027-01-31' });
+  const phone = await phoneOf(mara);
+  await phone.openTab('All tasks');
+  await phone.press(/^Repeating/);
+  await phone.see('Next: Today, 08:00 · Mara');
+
+  await t.test('a second closed period says that it replaces the first', async () => {
+    await phone.press('Closed days');
+    await phone.enter('First closed day', '2027-01-15');
+    await phone.press('Save closed days');
+    await phone.see(/open again from Mon 25 Jan to Sun 31 Jan/);
+    await phone.press('Replace them');
+    await phone.see('Closed days saved');
+    await phone.press('Back');
+    await phone.see('Closed on Fri 15 Jan: nothing repeats then.');
+  });
+
+  await t.test('finishing tomorrow’s', async () => {
+    await phone.openCard('Open up');
+    await phone.openCard('Tomorrow');
+    await phone.press('Mark done');
+    await phone.see('This one is for Tue 5 Jan');
+    await phone.press('Finish it early');
+    await phone.see('Done by Mara');
+  });
+
+  await t.test('pausing while today’s is begun', async () => {
+    await phone.press('Pause');
+    await phone.see(/for Mon 4 Jan are lost/);
+    await phone.press('Pause anyway');
+    await phone.see('Paused');
+  });
+});

@@ -41,7 +41,7 @@ test('the editor keeps what was typed, and saves every field', async (t) => {
   await phone.choose('Cellar');
   await phone.enter('Notes', 'Top shelf');
   await phone.press('Save');
-  await phone.see(/^A step .* 80 /);
+  await phone.see(/^Step 2: A step .* 80 /);
   await phone.enter('Step 2', 'Large');
   await phone.press('Move step 2 up');
   await phone.press('Save');

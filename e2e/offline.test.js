@@ -89,11 +89,12 @@ test('a busy server says so, and a change that keeps failing can be discarded', 
 test('a refusal says which change and why, with what the person wrote', async (t) => {
   const { mara, ana, tasks, phone } = await startWithTasks(t, 'Mop');
   await phone.goOffline();
+  await phone.press('Accept: Mop');
   await phone.openCard('Mop');
   await phone.press('Decline');
   await phone.enter('Reason', 'Off on Monday');
   await phone.getByRole('dialog').getByRole('button', { name: 'Decline' }).click();
-  await phone.see('1 unsent');
+  await phone.see('2 unsent');
   await mara.act('task.edit', {
     taskId: tasks[0].id,
     fields: { assigneeIds: [mara.id] },
@@ -101,7 +102,7 @@ test('a refusal says which change and why, with what the person wrote', async (t
   });
   await phone.goOnline();
   await phone.see('This task is not assigned to you.');
-  await phone.see('Not saved · Decline: “Mop”');
+  await phone.see('Not saved · Accept and Decline: “Mop”');
   await phone.see('You wrote: Off on Monday');
   await phone.press('OK');
   await phone.seeNo('This task is not assigned to you.');

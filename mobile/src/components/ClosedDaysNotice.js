@@ -3,7 +3,7 @@ import { useRoster } from '../hooks/useTeam';
 import { useTime } from '../hooks/useTime';
 import { Icons } from '../ui/icons';
 import Notice from '../ui/Notice';
-import { dateWords } from '../utils/timeWords';
+import { closedDaysWords } from '../utils/timeWords';
 
 /** With `daysAhead`, closed days that start later than that are not mentioned yet. */
 export default function ClosedDaysNotice({ daysAhead }) {
@@ -12,9 +12,7 @@ export default function ClosedDaysNotice({ daysAhead }) {
   const today = facts.zone.dateAt(useTime().now);
   if (!closedFrom || closedUntil < today) return null;
   if (daysAhead && closedFrom > addDays(today, daysAhead)) return null;
-  const days =
-    closedFrom === closedUntil
-      ? `on ${dateWords(closedFrom)}`
-      : `from ${dateWords(closedFrom)} to ${dateWords(closedUntil)}`;
-  return <Notice icon={Icons.Calendar} text={`Closed ${days}: nothing repeats then.`} />;
+  return (
+    <Notice icon={Icons.Calendar} text={`Closed ${closedDaysWords(team)}: nothing repeats then.`} />
+  );
 }

@@ -44,9 +44,9 @@ function CodeStep({ email, confirmLabel, sendCode, verify, onChangeAddress }) {
   );
 }
 
-/** Proves a mailbox: `sendCode(email)`, then `verify({ email, code })`. */
-export default function MailedCodeForm({ sendCode, ...codeProps }) {
-  const [{ email, isSent }, setAddress] = useState({ email: '', isSent: false });
+/** Proves a mailbox: `sendCode(email)`, then `verify({ email, code })`. `sentTo` has a code already. */
+export default function MailedCodeForm({ sendCode, sentTo = '', ...codeProps }) {
+  const [{ email, isSent }, setAddress] = useState({ email: sentTo, isSent: sentTo !== '' });
 
   async function handleEmail(typed) {
     const clean = parse(requestSchemas.email, { email: typed });

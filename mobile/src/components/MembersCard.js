@@ -10,6 +10,11 @@ import { colors } from '../ui/theme';
 import { capitalized } from '../utils/taskWords';
 import PersonRow from './PersonRow';
 
+const ROLE_WORDS = {
+  owner: 'An owner: creates and assigns tasks, and manages the team.',
+  member: 'A member. As an owner they could also create and assign tasks, and manage the team.',
+};
+
 const REVOKE_TOO = {
   title: 'Revoke the team code too?',
   text: 'It still works, so they could join again with it.',
@@ -37,7 +42,7 @@ export default function MembersCard() {
     const otherRole = member.role === 'owner' ? 'member' : 'owner';
     const choice = await ask({
       title: member.displayName,
-      text: 'Owners create and assign tasks, and manage the team.',
+      text: ROLE_WORDS[member.role],
       answers: [
         { label: `Make ${otherRole}`, value: 'role' },
         member.userId !== myId && {

@@ -6,6 +6,7 @@ import Icon from '../ui/Icon';
 import { Icons } from '../ui/icons';
 import { colors, radius, space } from '../ui/theme';
 import Words from '../ui/Words';
+import { peopleWords } from '../utils/taskWords';
 import { dateWords } from '../utils/timeWords';
 
 const SHOWN = 7;
@@ -35,14 +36,16 @@ export default function OutcomeStrip({ series, today }) {
   if (recent.length === 0) return <Words kind="caption">It has not run yet.</Words>;
   return (
     <View style={styles.strip}>
-      {recent.map(({ date, outcome, completedBy }) => {
+      {recent.map(({ date, outcome, completedBy, holderIds }) => {
         const { icon, color, tint, word = nameOf(completedBy) } = OUTCOMES[outcome];
-        const spoken = `${dateWords(date, today)}: ${outcome === 'done' ? `done by ${word}` : word}`;
+        const whose = outcome === 'missed' && peopleWords(holderIds, nameOf);
+        const said =
+          outcome === 'done' ? `done by ${word}` : [word, whose].filter(Boolean).join(', ');
         return (
           <View
             key={date}
             role="img"
-            aria-label={spoken}
+            aria-label={`${dateWords(date, today)}: ${said}`}
             style={[styles.day, { backgroundColor: tint }]}
           >
             <Words kind="caption">{dateWords(date, today)}</Words>
@@ -52,6 +55,11 @@ export default function OutcomeStrip({ series, today }) {
                 {word}
               </Words>
             </View>
+            {whose && (
+              <Words kind="caption" numberOfLines={1}>
+                {whose}
+              </Words>
+            )}
           </View>
         );
       })}

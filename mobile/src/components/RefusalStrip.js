@@ -24,7 +24,7 @@ export default function RefusalStrip() {
   }, [notice]);
   if (!notice) return null;
 
-  const { teamId, type, title, message, draft, reason } = notice;
+  const { teamId, type, laterTypes = [], title, message, draft, reason } = notice;
   const typed =
     reason ??
     (draft &&
@@ -39,7 +39,7 @@ export default function RefusalStrip() {
 
   return (
     <Notice tone="error" text={message} style={styles.strip}>
-      <Words numberOfLines={2}>Not saved · {actionWords(type, title)}</Words>
+      <Words numberOfLines={2}>Not saved · {actionWords([type, ...laterTypes], title)}</Words>
       {typed ? (
         <Words kind="caption" selectable numberOfLines={6}>
           You wrote: {typed}

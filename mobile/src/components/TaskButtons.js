@@ -8,10 +8,6 @@ export default function TaskButtons({ task, offered }) {
   const navigation = useNavigation();
   const actions = useTaskActions();
   const thenLeave = (action) => async () => (await action(task)) && navigation.goBack();
-  const handleDone = () => {
-    actions.done(task);
-    navigation.goBack();
-  };
 
   return (
     <>
@@ -30,7 +26,7 @@ export default function TaskButtons({ task, offered }) {
           <Button label="Reopen" kind="tinted" onPress={() => actions.reopen(task)} />
         )}
       </ButtonRow>
-      {offered.done && <Button label="Mark done" isLarge onPress={handleDone} />}
+      {offered.done && <Button label="Mark done" isLarge onPress={thenLeave(actions.done)} />}
     </>
   );
 }

@@ -21,7 +21,7 @@ export default function UnsentModal() {
       {unsent.slice(0, LISTED).map((entry) => (
         <ListRow
           key={entry.name}
-          title={actionWords(entry.action.type, entry.title)}
+          title={actionWords([entry.action.type], entry.title)}
           detail={
             entry.name === stuck &&
             'The server keeps failing on this one, and the rest wait for it.'

@@ -8,7 +8,7 @@ import { openSheet } from '../ui/sheets';
 import { raiseTapShield } from '../ui/TapShield';
 import { showToast } from '../ui/toasts';
 import { deviceDate } from '../utils/teamZone';
-import { briefMomentWords } from '../utils/timeWords';
+import { briefMomentWords, dateWords } from '../utils/timeWords';
 import { useAccount } from '../hooks/useAccount';
 import { useIsOwner, useTeamId } from '../hooks/useTeam';
 
@@ -21,12 +21,22 @@ const CLAIM_AND_TICK = {
   ],
 };
 
+/** A routine's dates look alike, and a member cannot take a Done back. */
+const earlyDoneQuestion = ({ title, dueAt }) => ({
+  title: `This one is for ${dateWords(deviceDate(dueAt))}`,
+  text: `Finishing it now leaves no “${title}” to do that day.`,
+  answers: [
+    { label: 'Finish it early', value: true },
+    { label: 'Cancel', value: false },
+  ],
+});
+
 function deleteQuestion(task) {
   const { title } = task;
   return isSkippable(task)
     ? {
         title: `Skip “${title}” this once?`,
-        text: 'The other days stay as they are.',
+        text: `The one for ${dateWords(task.occurrenceDate)} cannot be brought back. The other days stay as they are.`,
         yes: 'Skip this one',
       }
     : {
@@ -46,6 +56,7 @@ export function useTaskActions() {
         actions.map((action) => ({ ...action, taskId: task.id })),
         { title: task.title },
       );
+    const today = () => deviceDate(account.profile.now());
     // For the actions whose button goes, or moves, as it is tapped.
     function settle(task, type) {
       raiseTapShield();
@@ -73,10 +84,13 @@ export function useTaskActions() {
         showToast(`Claiming “${task.title}”. It moves to Home.`);
       },
 
-      done(task) {
+      async done(task) {
+        const isEarly = task.recurrenceId && task.dueAt && deviceDate(task.dueAt) > today();
+        if (isEarly && !(await ask(earlyDoneQuestion(task)))) return false;
         settle(task, 'task.done');
         showToast(`Done: ${task.title}`, isOwner && { label: 'Undo', onPress: () => undo(task) });
         offerAd(account, teamId);
+        return true;
       },
 
       async claimAndTick(task, step) {
@@ -87,7 +101,7 @@ export function useTaskActions() {
         const until = await openSheet(SnoozeModal, { dueAt: task.dueAt });
         if (!until) return false;
         act(task, { type: 'task.snooze', until });
-        showToast(`Snoozed until ${briefMomentWords(until, deviceDate(account.profile.now()))}`);
+        showToast(`Snoozed until ${briefMomentWords(until, today())}`);
         return true;
       },
 

@@ -110,7 +110,8 @@ export function faultsOf(values, subject) {
   // Blank steps are not saved, so the schema counts steps differently than the form shows them.
   templateFields(values).steps.forEach((step, index) => {
     const name = `steps[${index}].text`;
-    if (faults[name]) faults[`step ${step.id}`] = faults[name];
+    if (faults[name])
+      faults[`step ${step.id}`] = `Step ${values.steps.indexOf(step) + 1}: ${faults[name]}`;
     delete faults[name];
   });
   return faults;

@@ -12,6 +12,16 @@ import { INPUT_KINDS } from '../ui/inputKinds';
 import Notice from '../ui/Notice';
 import TextField from '../ui/TextField';
 
+const ASK_AGAIN = 'Ask an owner of the team for a new invite.';
+const NEXT_STEPS = {
+  code_expired: ASK_AGAIN,
+  code_revoked: ASK_AGAIN,
+  code_used_up: ASK_AGAIN,
+  code_already_used: 'An invite works once. If you joined with it, the team is on your account.',
+};
+
+const goHome = () => goTo({ name: 'Tabs', params: { screen: 'Home' } });
+
 /** Looks a code up as soon as it is whole, so that a dead one says so before any name is typed. */
 function useInvitePreview(typed) {
   const code = faultsIn(requestSchemas.joinPreview, { code: typed }).code
@@ -36,11 +46,13 @@ export default function JoinScreen({ navigation, route }) {
     async submit(body) {
       if (!account) return joinAsNewPerson(body);
       await joinTeam(account, body);
-      return goTo({ name: 'Tabs', params: { screen: 'Home' } });
+      return goHome();
     },
   });
   const invite = useInvitePreview(form.values.code);
   const mustSignIn = !account && invite.hasAccount;
+  const nextStep = NEXT_STEPS[(invite.error ?? form.problem)?.code];
+  const leadsHome = Boolean(nextStep && account?.profile.getState().teamId);
 
   function handleSignIn() {
     if (invite.code) goTo({ name: 'Join', params: { code: invite.code }, needsAccount: true });
@@ -70,7 +82,9 @@ export default function JoinScreen({ navigation, route }) {
       <Notice
         text={mustSignIn && 'This address has an account already. Sign in to join with it.'}
       />
-      {!mustSignIn && (
+      <Notice text={nextStep} />
+      {leadsHome && <Button label="Go to my tasks" isLarge onPress={goHome} />}
+      {!mustSignIn && !leadsHome && (
         <Button label="Join" isLarge isBusy={form.isSubmitting} onPress={form.handleSubmit} />
       )}
       {!account && (

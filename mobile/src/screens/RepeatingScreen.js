@@ -1,10 +1,11 @@
+import { holderIdsOf, scheduledOccurrences } from '@shared-team-task/core';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ClosedDaysNotice from '../components/ClosedDaysNotice';
 import Fact from '../components/Fact';
 import NewTaskButton from '../components/NewTaskButton';
 import SeriesSummary from '../components/SeriesSummary';
-import { useBoard, useIsOwner, useRoster } from '../hooks/useTeam';
+import { useBoardWhileFocused, useIsOwner } from '../hooks/useTeam';
 import { useTime } from '../hooks/useTime';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -29,14 +30,15 @@ const NOTHING = (
 );
 
 export default function RepeatingScreen({ navigation }) {
-  const allSeries = useBoard((board) => board.allSeries);
-  const { nameOf } = useRoster();
+  const { allSeries, taskById, roster } = useBoardWhileFocused();
   const { today } = useTime();
   const isOwner = useIsOwner();
   const insets = useSafeAreaInsets();
 
   const renderSeries = ({ item: series }) => {
-    const [next] = series.upcoming;
+    const next = scheduledOccurrences(series, roster.facts)
+      .map(({ taskId }) => taskById(taskId))
+      .find((task) => task?.status === 'open' && task.dueAt);
     return (
       <Tappable onPress={() => navigation.navigate('Series', { recurrenceId: series.id })}>
         <Card>
@@ -44,7 +46,7 @@ export default function RepeatingScreen({ navigation }) {
           {next && (
             <Fact
               icon={Icons.Clock}
-              text={`Next: ${momentWords(next.dueAt, today)} · ${peopleWords(next.assigneeIds, nameOf)}`}
+              text={`Next: ${momentWords(next.dueAt, today)} · ${peopleWords(holderIdsOf(next), roster.nameOf)}`}
             />
           )}
         </Card>

@@ -1,4 +1,4 @@
-import { holderIdsOf, scheduledOccurrences } from '@shared-team-task/core';
+import { applyAction, holderIdsOf, joinWords, scheduledOccurrences } from '@shared-team-task/core';
 import ClosedDaysNotice from '../components/ClosedDaysNotice';
 import OutcomeStrip from '../components/OutcomeStrip';
 import SeriesSummary from '../components/SeriesSummary';
@@ -17,25 +17,47 @@ import Section from '../ui/Section';
 import { colors } from '../ui/theme';
 import Words from '../ui/Words';
 import { peopleWords } from '../utils/taskWords';
-import { dateWords } from '../utils/timeWords';
+import { dateWords, momentWords } from '../utils/timeWords';
 
-function whoWords(task, nameOf) {
+function stateWords(task, nameOf, today) {
   if (!task) return 'Skipped';
-  return task.status === 'done'
-    ? `Done by ${nameOf(task.completedBy)}`
-    : peopleWords(holderIdsOf(task), nameOf);
+  if (task.status === 'done') return `Done by ${nameOf(task.completedBy)}`;
+  const who = peopleWords(holderIdsOf(task), nameOf);
+  if (!task.isMoved) return who;
+  return `${who} · ${task.dueAt ? `Moved to ${momentWords(task.dueAt, today)}` : 'Any time'}`;
+}
+
+/** The dates whose tasks, already begun or arranged, a pause would withdraw. */
+function datesLostToPause(recurrence, openTasks, context) {
+  const seriesTasks = openTasks.filter((task) => task.recurrenceId === recurrence.id);
+  const pause = { type: 'recurrence.pause', recurrenceId: recurrence.id };
+  return applyAction({ recurrence, seriesTasks }, pause, context)
+    .tasks.filter(({ status }) => status === 'withdrawn')
+    .map(({ occurrenceDate }) => occurrenceDate);
 }
 
 export default function SeriesScreen({ navigation, route }) {
   const account = useAccount();
-  const { teamId, seriesById, taskById, roster } = useBoardWhileFocused();
+  const { teamId, seriesById, taskById, open, roster } = useBoardWhileFocused();
   const isOwner = useIsOwner();
-  const today = roster.facts.zone.dateAt(useTime().now);
+  const { now } = useTime();
+  const today = roster.facts.zone.dateAt(now);
   const series = seriesById.get(route.params.recurrenceId);
   if (!series) return <EmptyState icon={Icons.Trash} title="This repeating task was deleted." />;
 
   const { title } = series.template;
   const act = (type) => account.act(teamId, [{ type, recurrenceId: series.id }], { title });
+
+  async function handlePause() {
+    const context = { actorId: account.userId, now, team: roster.facts };
+    const days = datesLostToPause(series, open, context).map((date) => dateWords(date));
+    const text = `Ticks, claims and changes for ${joinWords(days)} are lost, even if you resume.`;
+    if (
+      days.length === 0 ||
+      (await confirmDanger({ title: `Pause “${title}”?`, text, yes: 'Pause anyway' }))
+    )
+      act('recurrence.pause');
+  }
 
   async function handleDelete() {
     const text = 'No more are created. Those that were due already stay.';
@@ -51,7 +73,7 @@ export default function SeriesScreen({ navigation, route }) {
       <Button
         label={series.active ? 'Pause' : 'Resume'}
         kind="tinted"
-        onPress={() => act(series.active ? 'recurrence.pause' : 'recurrence.resume')}
+        onPress={series.active ? handlePause : () => act('recurrence.resume')}
       />
       <Button label="Delete" kind="dangerLink" onPress={handleDelete} />
     </ButtonRow>
@@ -80,7 +102,7 @@ export default function SeriesScreen({ navigation, route }) {
                 <ListRow
                   key={date}
                   title={dateWords(date, today)}
-                  detail={whoWords(task, roster.nameOf)}
+                  detail={stateWords(task, roster.nameOf, today)}
                   color={!task && colors.muted}
                   onPress={task && (() => navigation.navigate('TaskDetail', { taskId }))}
                 />

@@ -1,13 +1,20 @@
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import MailedCodeForm from '../components/MailedCodeForm';
 import WelcomeCard from '../components/WelcomeCard';
 import { requestSignInCode, signInWithCode } from '../services/accountRequests';
+import { addressAwaitingCode } from '../services/awaitedCode';
 import { session } from '../services/session';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 
 export default function WelcomeScreen({ navigation }) {
   const wasExpired = useStore(session, (state) => state.wasExpired);
+  const [sentTo, setSentTo] = useState('');
+  useEffect(() => {
+    addressAwaitingCode().then(setSentTo);
+  }, []);
+
   return (
     <WelcomeCard title="Shared Team Task" text="One to-do list for your café, home or crew.">
       <Notice
@@ -16,7 +23,13 @@ export default function WelcomeScreen({ navigation }) {
           'You were signed out. Sign in again, and any unsent changes will go through.'
         }
       />
-      <MailedCodeForm confirmLabel="Sign in" sendCode={requestSignInCode} verify={signInWithCode} />
+      <MailedCodeForm
+        key={sentTo}
+        sentTo={sentTo}
+        confirmLabel="Sign in"
+        sendCode={requestSignInCode}
+        verify={signInWithCode}
+      />
       <Button
         label="Have an invite code?"
         kind="tinted"

@@ -1,18 +1,25 @@
 // Signing in, joining, and the person's own data. Each needs a connection.
+import { forgetAwaitedCode, noteAwaitedCode } from './awaitedCode';
 import { session } from './session';
 
 const MAIL_TIMEOUT_MS = 45_000;
 
-export const requestSignInCode = (email) =>
-  session.request('POST', '/auth/code', { body: { email }, timeout: MAIL_TIMEOUT_MS });
+export async function requestSignInCode(email) {
+  await session.request('POST', '/auth/code', { body: { email }, timeout: MAIL_TIMEOUT_MS });
+  await noteAwaitedCode(email);
+}
 
-export const signInWithCode = async (body) =>
-  session.signIn(await session.request('POST', '/auth/verify', { body }));
+async function signIn(path, body) {
+  const credentials = await session.request('POST', path, { body });
+  await forgetAwaitedCode();
+  await session.signIn(credentials);
+}
+
+export const signInWithCode = (body) => signIn('/auth/verify', body);
 
 export const previewInvite = (code) => session.request('POST', '/join/preview', { body: { code } });
 
-export const joinAsNewPerson = async (body) =>
-  session.signIn(await session.request('POST', '/join', { body }));
+export const joinAsNewPerson = (body) => signIn('/join', body);
 
 export async function joinTeam({ request, profile }, body) {
   await profile.refresh(await request('POST', '/join', { body }));

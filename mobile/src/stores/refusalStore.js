@@ -48,6 +48,7 @@ export function createRefusalStore({ storage }) {
           code,
           message,
         }),
+        laterTypes: earlier && [...new Set([...(earlier.laterTypes ?? []), entry.action.type])],
         draft: mergedDraft(earlier?.draft, entry.draft),
         reason: entry.action.reason ?? earlier?.reason,
       };

@@ -63,4 +63,5 @@ const ACTION_WORDS = {
   'recurrence.delete': 'Delete',
 };
 
-export const actionWords = (type, title) => `${ACTION_WORDS[type]}: “${title}”`;
+export const actionWords = (types, title) =>
+  `${joinWords([...new Set(types.map((type) => ACTION_WORDS[type]))])}: “${title}”`;

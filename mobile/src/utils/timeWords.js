@@ -48,6 +48,11 @@ export function dateWords(date, today) {
   return near || format(isOtherYear ? 'dayInYear' : 'day', atDeviceTime(date, '12:00'));
 }
 
+export const closedDaysWords = ({ closedFrom, closedUntil }) =>
+  closedFrom === closedUntil
+    ? `on ${dateWords(closedFrom)}`
+    : `from ${dateWords(closedFrom)} to ${dateWords(closedUntil)}`;
+
 export const momentWords = (instant, today) =>
   `${dateWords(deviceDate(instant), today)}, ${timeWords(instant)}`;
 
