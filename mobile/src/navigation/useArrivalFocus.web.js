@@ -7,5 +7,6 @@ export function useArrivalFocus() {
     const hasFieldTakenIt = document.activeElement.matches('input, textarea');
     if (!hasFieldTakenIt) ref.current?.focus({ preventScroll: true });
   }, []);
-  return { ref, tabIndex: -1 };
+  // It is no control, so it gets no focus ring.
+  return { ref, tabIndex: -1, style: { outlineStyle: 'none' } };
 }
