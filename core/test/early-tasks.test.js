@@ -66,16 +66,19 @@ const SHIFTS = {
   'a new order': (board) => board.editSeries({ template: { assigneeIds: ['ana', 'cleo', 'ben'] } }),
   'someone leaving': (board) => board.remove('ben'),
   'the rota ending': (board) => ['ben', 'ana'].forEach((id) => board.remove(id)),
+  'the rota being cut to one': (board) => board.editSeries({ template: { assigneeIds: ['ben'] } }),
   'a deleted category': (board) => board.remove('cleaning'),
 };
 for (const [name, shift] of Object.entries(SHIFTS)) {
   test(`a stand-in keeps their date through ${name}`, () => {
-    const board = rota();
-    board.actOnDate('cleo', 'task.decline', WED, { reason: 'Away' });
-    board.edit(board.idOn(WED), { assigneeIds: ['omar'], categoryId: 'stock' });
-    const arranged = board.taskOn(WED);
-    shift(board);
-    assert.equal(board.taskOn(WED), arranged);
+    for (const dueAt of [`${WED}T08:00Z`, `${THU}T08:00Z`]) {
+      const board = rota();
+      board.actOnDate('cleo', 'task.decline', WED, { reason: 'Away' });
+      board.edit(board.idOn(WED), { assigneeIds: ['omar'], categoryId: 'stock', dueAt });
+      const arranged = board.taskOn(WED);
+      shift(board);
+      assert.equal(board.taskOn(WED), arranged);
+    }
   });
 }
 

@@ -72,6 +72,9 @@ test('a pasted address list gives each address once', () => {
     'ana@example.com，ben@example.com',
     'Lee, Ana <ana@example.com>; Okafor-Díaz, Ben <ben@example.com>',
     'Ana Lee ana@example.com, and ben@example.com',
+    '1. ana@example.com\n2. ben@example.com',
+    'Ana B. ana@example.com, or ben@example.com',
+    'ana (ana@example.com)\nben (ben@example.com)',
   ];
   for (const list of lists)
     assert.deepEqual(inviteAddresses(list), ['ana@example.com', 'ben@example.com'], list);
@@ -97,6 +100,8 @@ test('an address with a stray space is named, since its half may be a stranger�
     'ana_ lee@example.com',
     'ana lee@example.com',
     'ana@example.co. Uk',
+    'ana@example.co .uk',
+    'A. lee@example.com',
   ]) {
     for (const list of [bad, `ben@example.com, ${bad}`, bad.replace(' ', '\u00A0')])
       assert.throws(() => inviteAddresses(list), {

@@ -157,14 +157,16 @@ test('patching a sorted list equals sorting it afresh', () => {
 });
 
 test('a checklist that today’s will replace leaves Home once today’s time is the nearer', () => {
-  const overdueAt = (now, fields) => {
+  const overdueAt = (now, fields, until) => {
     const board = new Board();
     board.createSeries({ replaceUnfinished: true, template: { assigneeIds: ['ana'] }, ...fields });
     board.at('2027-01-04T23:30Z').runJob();
+    if (until) board.actOnDate('ana', 'task.snooze', '2027-01-04', { until });
     const time = { now: board.at(now).now, endOfToday: '2027-01-06T00:00:00.000Z' };
     return homeOf(board, 'ana', time).overdue.length;
   };
   assert.equal(overdueAt('2027-01-05T07:30Z'), 0);
+  assert.equal(overdueAt('2027-01-05T07:30Z', {}, '2027-01-05T07:00Z'), 1);
   assert.equal(overdueAt('2027-01-05T07:30Z', { replaceUnfinished: false }), 1);
   assert.equal(overdueAt('2027-01-05T23:00Z', { kind: 'weekly', weekdays: [1, 3] }), 1);
   assert.equal(overdueAt('2027-01-05T00:15Z', { timeOfDay: '23:00' }), 1);

@@ -28,14 +28,23 @@ export function isEmail(address) {
   );
 }
 
-/** The halves of an address with a stray space in it, either of which may be a stranger's. */
+/** "ana." or "ana" before "lee@example.com", but no list number, middle initial or "and". */
+function isCutFromStart(word, index, words) {
+  const isFinalWord = index === words.length - 2;
+  if (word.includes('@') || !/^\w[^@]*@/.test(words[index + 1] ?? '')) return false;
+  if (index === 0 && isFinalWord && /^(?!and$|or$)[a-z][a-z\d]*$/.test(word)) return true;
+  return /^[a-z].*[._+-]$/i.test(word) && !(index > 0 && /^[A-Z]\.$/.test(word));
+}
+
+/** "ana@example.co." before "uk", or "ana@example.co" before ".uk". */
+const isCutFromEnd = (word, index, words) =>
+  word.includes('@') &&
+  index === words.length - 2 &&
+  /^(\. | \.)[a-z]{2,3}$/i.test(`${word.endsWith('.') ? '.' : ''} ${words[index + 1]}`);
+
+/** An address with a stray space in it, either half of which may be a stranger's. */
 function brokenAddressIn(words) {
-  const isBrokenAt = (first, second, index) =>
-    second.includes('@')
-      ? !first.includes('@') &&
-        (/\w[._+-]$/.test(first) || (words.length === 2 && /^(?!and$)[a-z\d]+$/.test(first)))
-      : /@.*\.$/.test(first) && /^[a-z]{2,3}$/i.test(second) && index === words.length - 2;
-  const index = words.slice(1).findIndex((word, at) => isBrokenAt(words[at], word, at));
+  const index = words.findIndex((...place) => isCutFromStart(...place) || isCutFromEnd(...place));
   return index < 0 ? null : `${words[index]} ${words[index + 1]}`;
 }
 

@@ -9,10 +9,10 @@ const withdraw = (task, context) => ({
   events: [eventAbout(task, 'withdrawn', context, { to: holderIdsOf(task) })],
 });
 
-function plannedFields({ template, takeTurns }, occurrence) {
+function plannedFields({ template }, occurrence, isRota) {
   if (occurrence) return { ...template, ...pick(occurrence, ['dueAt', 'assigneeIds']) };
   const { assigneeIds, ...impersonal } = template;
-  return takeTurns ? impersonal : template;
+  return isRota ? impersonal : template;
 }
 
 /**
@@ -21,12 +21,12 @@ function plannedFields({ template, takeTurns }, occurrence) {
  */
 export function followSeries(task, before, after, context) {
   if (before.occurrence && !after.occurrence) return withdraw(task, context);
-  const oldPlan = plannedFields(before.series, before.occurrence);
-  const newPlan = plannedFields(after.series, before.occurrence && after.occurrence);
+  const isRota = before.series.takeTurns || after.series.takeTurns;
+  const oldPlan = plannedFields(before.series, before.occurrence, isRota);
+  const newPlan = plannedFields(after.series, before.occurrence && after.occurrence, isRota);
   const ownKeys = changedKeys(fieldsOfTask(task), oldPlan);
   // A shifted turn or a removal was nobody's decision about this task, so a stand-in or a claim stays.
-  const wasChosen = (key) =>
-    context.actorId !== null && !(key === 'assigneeIds' && after.series.takeTurns);
+  const wasChosen = (key) => context.actorId !== null && !(key === 'assigneeIds' && isRota);
   const keys = changedKeys(oldPlan, newPlan).filter(
     (key) => wasChosen(key) || !ownKeys.includes(key),
   );

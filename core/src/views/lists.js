@@ -40,10 +40,12 @@ function groupByDueTime(tasks, { now, endOfToday }) {
 
 /**
  * An opening checklist is done before it is due, so one that today's will replace must make way for it
- * sooner than that. Last night's closing checklist stays while its own time is the nearer.
+ * sooner than that. Last night's closing checklist stays while its own time is the nearer, and so
+ * does one that someone snoozed in order to come back to it.
  */
 function isSuperseded(task, series, { now, endOfToday }) {
   if (!series?.replaceUnfinished || !series.active || !isOverdue(task, now)) return false;
+  if (task.assignments.some(({ state }) => state === 'snoozed')) return false;
   const [due, present, next] = [task.dueAt, now, series.nextRunAt].map(Date.parse);
   const isEarlier = task.occurrenceDate < series.nextDate;
   return isEarlier && series.nextRunAt < endOfToday && next - present < present - due;

@@ -60,7 +60,7 @@ export default function SeriesScreen({ navigation, route }) {
   }
 
   async function handleDelete() {
-    const text = 'No more are created. Those that were due already stay.';
+    const text = 'No more are created. Those that were due already, or were moved, stay.';
     if (!(await confirmDanger({ title: `Stop repeating “${title}”?`, text, yes: 'Delete series' })))
       return;
     act('recurrence.delete');
