@@ -71,3 +71,18 @@ test('the inbox marks what is unread, and leads to the task', async (t) => {
   await phone.getByRole('tab', { name: 'Inbox', exact: true }).waitFor();
   await phone.seeNo(/^New · /);
 });
+
+test('after a code dies under the finger, a new one can still be used', async (t) => {
+  const { server, phoneOf } = await startWorld(t);
+  const [mara] = await createTeam(server, ['Mara']);
+  const [ana] = await createTeam(server, ['Ana'], { name: 'Flat' });
+  const newCode = async () => (await mara.post(`${mara.path}/code`)).invite.code;
+  const phone = await phoneOf(ana, { path: `/?code=${await newCode()}` });
+  await phone.see('Join Café');
+  const replacement = await newCode();
+  await phone.press('Join');
+  await phone.see('Code revoked');
+  await phone.enter('Invite code', replacement);
+  await phone.press('Join');
+  await phone.button(/Café\. Switch team/).waitFor();
+});

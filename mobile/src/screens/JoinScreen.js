@@ -52,7 +52,8 @@ export default function JoinScreen({ navigation, route }) {
   const invite = useInvitePreview(form.values.code);
   const mustSignIn = !account && invite.hasAccount;
   const nextStep = NEXT_STEPS[(invite.error ?? form.problem)?.code];
-  const leadsHome = Boolean(nextStep && account?.profile.getState().teamId);
+  // By the preview alone: a refused Join may have been of a code that has since been retyped.
+  const leadsHome = Boolean(NEXT_STEPS[invite.error?.code] && account?.profile.getState().teamId);
 
   function handleSignIn() {
     if (invite.code) goTo({ name: 'Join', params: { code: invite.code }, needsAccount: true });
