@@ -14,13 +14,13 @@ export function teamFacts({ team, members, categories, locations }, zone) {
 
 export const isOwner = ({ team, actorId }) => team.ownerIds.includes(actorId);
 
+const byJoining = (one, other) =>
+  new Date(one.joinedAt) - new Date(other.joinedAt) || (one.userId < other.userId ? -1 : 1);
+
 /** Gives a person's name from their id. The second Ana to join is "Ana (2)". */
 export function memberNamer(members) {
-  const joinOrder = ({ joinedAt, userId }) => `${new Date(joinedAt).toISOString()} ${userId}`;
   const [counts, names] = [new Map(), new Map()];
-  for (const { userId, displayName } of [...members].sort((one, other) =>
-    joinOrder(one) < joinOrder(other) ? -1 : 1,
-  )) {
+  for (const { userId, displayName } of [...members].sort(byJoining)) {
     const number = (counts.get(displayName) ?? 0) + 1;
     counts.set(displayName, number);
     names.set(userId, number > 1 ? `${displayName} (${number})` : displayName);

@@ -40,7 +40,7 @@ function isCutFromStart(word, index, words) {
 const isCutFromEnd = (word, index, words) =>
   word.includes('@') &&
   index === words.length - 2 &&
-  /^(\. | \.)[a-z]{2,3}$/i.test(`${word.endsWith('.') ? '.' : ''} ${words[index + 1]}`);
+  (word.endsWith('.') ? /^[a-z]{2,3}$/i : /^\.[a-z]{2,3}$/i).test(words[index + 1]);
 
 /** An address with a stray space in it, either half of which may be a stranger's. */
 function brokenAddressIn(words) {

@@ -57,21 +57,29 @@ export function editTask(task, wanted, context) {
   return settle(task, next, events, context);
 }
 
+/** What still applies of an edit that began before the task's last change, unless it conflicts. */
+function lateFields(task, { fields, was }, team) {
+  const { assigneeIds, ...impersonal } = fields;
+  // A reassignment that arrives after the Done has nothing left to hand over.
+  const wanted = task.status === 'done' ? impersonal : fields;
+  refuseConflict(fieldsOfTask(task), { fields: wanted, was }, team);
+  return wanted;
+}
+
+/** Notes on an occurrence whether a new due time takes it off its own date. */
+function withMoveNoted(before, task, { zone }) {
+  const { dueAt, occurrenceDate } = task;
+  if (!occurrenceDate || dueAt === before.dueAt) return task;
+  return { ...task, isMoved: dueAt === null || zone.dateAt(dueAt) !== occurrenceDate };
+}
+
 const HANDLERS = {
-  'task.edit'(task, { baseUpdatedAt, fields, was }, context) {
-    const isStale = baseUpdatedAt !== task.updatedAt;
-    // A reassignment that arrives after the Done has nothing left to hand over.
-    const isTooLate = (key) => isStale && task.status === 'done' && key === 'assigneeIds';
-    const wanted = pick(
-      fields,
-      Object.keys(fields).filter((key) => !isTooLate(key)),
-    );
-    if (isStale) refuseConflict(fieldsOfTask(task), { fields: wanted, was }, context.team);
-    const edited = editTask(task, fitToTeam(wanted, context.team), context);
-    const { dueAt, occurrenceDate } = edited.task;
-    if (!occurrenceDate || dueAt === task.dueAt) return edited;
-    const isMoved = dueAt === null || context.team.zone.dateAt(dueAt) !== occurrenceDate;
-    return { ...edited, task: { ...edited.task, isMoved } };
+  'task.edit'(task, action, context) {
+    const { team } = context;
+    const fields =
+      action.baseUpdatedAt === task.updatedAt ? action.fields : lateFields(task, action, team);
+    const { task: edited, events } = editTask(task, fitToTeam(fields, team), context);
+    return { task: withMoveNoted(task, edited, team), events };
   },
 
   'task.accept'(task, _action, context) {
