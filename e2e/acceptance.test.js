@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@shared-team-task/core';
-import { apiClient, createTeam, mailedCode, signIn } from '../server/test/support/api-client.js';
+import { apiClient, createTeam, signIn } from '../server/test/support/api-client.js';
 import { startWorld } from './support/phones.js';
 
 async function startCafe(t, names = ['Mara', 'Ana']) {
@@ -14,13 +14,9 @@ async function startCafe(t, names = ['Mara', 'Ana']) {
 }
 
 test('check 1: a new person signs in, creates a team and finds Home empty', async (t) => {
-  const { server, phoneOf } = await startWorld(t);
+  const { phoneOf } = await startWorld(t);
   const phone = await phoneOf();
-  await phone.enter('Email', 'mara@example.com');
-  await phone.press('Send code');
-  await phone.field('Code').waitFor();
-  await phone.enter('Code', mailedCode(server, 'mara@example.com'));
-  await phone.press('Sign in');
+  await phone.signIn('mara@example.com');
   await phone.enter('Your name', 'Mara');
   await phone.press('Continue');
   await phone.enter('Team name', 'Café');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTeam, mailedCode } from '../server/test/support/api-client.js';
+import { createTeam } from '../server/test/support/api-client.js';
 import { makeOwner } from '../server/test/support/cafe.js';
 import { startWorld } from './support/phones.js';
 
@@ -79,11 +79,7 @@ test('what was typed outlives an ended session, and the end of a membership', as
 
   await mara.post('/auth/sign-out');
   await omar.createTask({ title: 'Bins' });
-  await phone.enter('Email', mara.email);
-  await phone.press('Send code');
-  await phone.field('Code').waitFor();
-  await phone.enter('Code', mailedCode(server, mara.email));
-  await phone.press('Sign in');
+  await phone.signIn(mara.email);
   await phone.press('Reopen draft');
   assert.equal(await phone.field('Title').inputValue(), 'Mop the cellar');
 

@@ -1,7 +1,7 @@
 // What the person sees when the network, the server or the device lets them down.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTeam, mailedCode } from '../server/test/support/api-client.js';
+import { createTeam } from '../server/test/support/api-client.js';
 import { startWorld } from './support/phones.js';
 
 const OFFLINE = 'Offline – changes will sync';
@@ -135,17 +135,13 @@ test('a refused edit reopens as a draft on top of the other person’s version',
 });
 
 test('a 401 returns to sign-in and keeps the queue; signing out warns, and wipes it', async (t) => {
-  const { server, mara, ana, phone } = await startWithTasks(t, 'Mop', 'Bins');
+  const { mara, ana, phone } = await startWithTasks(t, 'Mop', 'Bins');
   await phone.goOffline();
   await phone.press('Done: Mop');
   await ana.post('/auth/sign-out');
   await phone.goOnline();
   await phone.see('You were signed out. Sign in again, and any unsent changes will go through.');
-  await phone.enter('Email', ana.email);
-  await phone.press('Send code');
-  await phone.field('Code').waitFor();
-  await phone.enter('Code', mailedCode(server, ana.email));
-  await phone.press('Sign in');
+  await phone.signIn(ana.email);
   await phone.allSent();
 
   await phone.goOffline();

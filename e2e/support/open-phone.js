@@ -1,3 +1,5 @@
+import { mailedCode } from '../../server/test/support/api-client.js';
+
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
 // The browser itself reports each refusal and each request made offline.
 // The other comes from react-native-modal, on the web only.
@@ -15,7 +17,7 @@ async function whenStill() {
 }
 
 /** What a person does and sees, in the words on the screen. Screens underneath the top one are hidden. */
-function gestures(page) {
+function gestures(page, server) {
   const text = (words) =>
     page
       .getByText(words, { exact: true })
@@ -43,6 +45,13 @@ function gestures(page) {
     openCard: (title) => card(title).first().click(),
     see: (words, options) => text(words).first().waitFor(options),
     seeNo: (words) => text(words).waitFor({ state: 'detached' }),
+    async signIn(email) {
+      await field('Email').fill(email);
+      await button('Send code').click();
+      await field('Code').waitFor();
+      await field('Code').fill(mailedCode(server, email));
+      await button('Sign in').click();
+    },
     async closeSheet() {
       await button('Close').click();
       await button('Close').waitFor({ state: 'detached' });
@@ -81,5 +90,5 @@ export async function openPhone(
   });
   await prepare?.(page);
   await page.goto(server.url + path);
-  return Object.assign(page, gestures(page), { complaints });
+  return Object.assign(page, gestures(page, server), { complaints });
 }

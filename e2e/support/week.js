@@ -1,5 +1,4 @@
 import { zoneNamed } from '../../server/src/time/zones.js';
-import { mailedCode } from '../../server/test/support/api-client.js';
 import { startWorld } from './phones.js';
 
 const TIMEZONE = 'Europe/Berlin';
@@ -28,11 +27,7 @@ export async function startWeek(t) {
 
   async function signUp(name, teamName) {
     const [phone, email] = [await phoneAt('/'), `${name.toLowerCase()}@example.com`];
-    await phone.enter('Email', email);
-    await phone.press('Send code');
-    await phone.field('Code').waitFor();
-    await phone.enter('Code', mailedCode(server, email));
-    await phone.press('Sign in');
+    await phone.signIn(email);
     await phone.enter('Your name', name);
     await phone.press('Continue');
     await phone.enter('Team name', teamName);
